@@ -1,0 +1,21 @@
+import { SECOND } from './time';
+
+export const MAX_CARS = 20;
+export const MAX_NAME_LENGTH = 30;
+export const MAX_NOTE_LENGTH = 500;
+export const MAX_PHOTO_PX = 1600;
+export const RETENTION_DAYS = 90;
+
+export const GOOD_ACCURACY_M = 50;
+export const SAME_PLACE_M = 50;
+export const ARRIVAL_M = 15;
+export const FRESH_FIX_MS = 10 * SECOND;
+export const FIX_WAIT_MS = 15 * SECOND;
+
+export const MIN_TIMER_MIN = 5;
+export const MAX_TIMER_MIN = 24 * 60;
+export const LEADS_MIN: readonly number[] = [0, 5, 10, 15];
+export const DEFAULT_LEAD_MIN = 10;
+export const PRESETS_MIN: readonly number[] = [30, 60, 120];
+export const SNOOZE_MIN = 5;
+export const ADD_TIME_MIN = 15;

@@ -1,0 +1,47 @@
+import { toInstant, toMs, type Data } from '../records';
+
+export const DETECTION_EVENTS = [
+  'link-connected',
+  'link-disconnected',
+  'vehicle-entered',
+  'walk-started',
+] as const;
+
+export interface DetectionEvent {
+  id: string;
+  type: (typeof DETECTION_EVENTS)[number];
+  at: number;
+  address?: string | null;
+}
+
+export type DetectionPermission = 'location' | 'notifications' | 'bluetooth' | 'activity';
+
+const sourceOf = (event: DetectionEvent): string => event.address?.toUpperCase() ?? 'motion';
+
+/** Whether this event, or a later one from the same source, has been handled already. */
+export function isRepeat(data: Data, event: DetectionEvent, now: number): boolean {
+  const last = data.detection.lastEventAt[sourceOf(event)];
+  // A mark in the future means that the clock was set back, and proves nothing.
+  return last !== undefined && event.at <= toMs(last) && toMs(last) <= now;
+}
+
+export function markHandled(data: Data, event: DetectionEvent): Data {
+  const lastEventAt = { ...data.detection.lastEventAt, [sourceOf(event)]: toInstant(event.at) };
+  return { ...data, detection: { ...data.detection, lastEventAt } };
+}
+
+const MISSING: Record<DetectionPermission, string> = {
+  location: 'precise location is not allowed all the time',
+  notifications: 'notifications are off, so it could not tell you what it did',
+  bluetooth: 'access to nearby Bluetooth devices is not allowed',
+  activity: 'access to physical activity is not allowed',
+};
+
+export const offReason = (missing: DetectionPermission): string =>
+  `Automatic detection is off because ${MISSING[missing]}.`;
+
+export const neededPermissions = (mode: 'bluetooth' | 'motion'): DetectionPermission[] => [
+  'location',
+  'notifications',
+  mode === 'bluetooth' ? 'bluetooth' : 'activity',
+];

@@ -1,0 +1,23 @@
+export type Routes = {
+  FirstRun: undefined;
+  MainMap: undefined;
+  PlaceOnMap: { carId: string } | { spotId: string };
+  SpotDetail: { spotId: string };
+  Camera: { spotId: string };
+  Photo: { spotId: string };
+  Navigate: { spotId: string };
+  History: undefined;
+  Cars: undefined;
+  CarSettings: { carId?: string };
+  Settings: undefined;
+};
+
+/** A screen asked for from outside the navigator, such as by a notification. */
+export type Destination =
+  | { name: 'SpotDetail' | 'Navigate'; params: { spotId: string } }
+  | { name: 'PlaceOnMap'; params: { carId: string } }
+  | { name: 'Settings'; params: undefined };
+
+export interface PageProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}
