@@ -1,0 +1,10 @@
+import { Linking } from 'react-native';
+
+export const CAMERA_SETTINGS = {
+  hint: 'To take a photo, open this app’s settings and allow the camera.',
+  label: 'Open settings',
+  open: (): Promise<void> => Linking.openSettings(),
+};
+
+/** On a phone the camera's ready event already means that it has a picture. */
+export const whenCameraShows = (): Promise<void> => Promise.resolve();

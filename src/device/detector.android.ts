@@ -1,0 +1,25 @@
+import { AppRegistry } from 'react-native';
+import { BleManager, State } from 'react-native-ble-plx';
+
+import { DETECTION_EVENTS, type DetectionEvent } from '@/lib/detection/events';
+
+import { DETECTION_TASK, parkingSignals } from './android-module';
+import type { Detector } from './detector-types';
+
+export const detector: Detector = {
+  unavailable: {},
+  // A rejected task would hold the service open until its timeout.
+  register: ({ onEvents }) =>
+    AppRegistry.registerHeadlessTask(DETECTION_TASK, () => () => onEvents().catch(() => undefined)),
+  watch: ({ addresses, motion }) => parkingSignals().watch(addresses, motion),
+  signals: {
+    async readEvents() {
+      const events = (await parkingSignals().readEvents()).map((text) => JSON.parse(text) as DetectionEvent);
+      return events.filter(({ type }) => DETECTION_EVENTS.includes(type)).sort((a, b) => a.at - b.at);
+    },
+    removeEvent: (id) => parkingSignals().removeEvent(id),
+    bondedDevices: () => parkingSignals().getBondedDevices(),
+    // Resetting covers a radio that is on its way off.
+    isRadioOff: async () => [State.PoweredOff, State.Resetting].includes(await new BleManager().state()),
+  },
+};

@@ -1,0 +1,14 @@
+export function onBackRequest(handle: () => void): () => void {
+  const listener = ({ key }: KeyboardEvent): void => {
+    if (key === 'Escape') handle();
+  };
+  // Captured, because text fields stop their key events.
+  document.addEventListener('keydown', listener, true);
+  return () => document.removeEventListener('keydown', listener, true);
+}
+
+export function rememberFocus(): () => void {
+  const focused = document.activeElement as HTMLElement | null;
+  // A frame later, when the page behind is no longer inert.
+  return () => void requestAnimationFrame(() => focused?.focus());
+}

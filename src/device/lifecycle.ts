@@ -1,0 +1,21 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState, Platform } from 'react-native';
+
+export const isForeground = (): boolean => AppState.currentState !== 'background';
+
+export function onForegroundChange(listener: (foreground: boolean) => void): void {
+  AppState.addEventListener('change', (state) => {
+    if (state !== 'inactive') listener(state === 'active');
+  });
+}
+
+export function onNetworkReturn(listener: () => void): void {
+  addNetworkStateListener(({ isConnected }) => {
+    if (isConnected) listener();
+  });
+}
+
+/** A second browser tab is the only other writer that the app can have. */
+export function onStorageWrittenElsewhere(listener: () => void): void {
+  if (Platform.OS === 'web') window.addEventListener('storage', listener);
+}

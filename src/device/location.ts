@@ -1,0 +1,63 @@
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+
+import { toFix, type LocationAccess } from '@/lib/fix';
+import type { Fix } from '@/lib/records';
+
+import { isPrecise } from './location-precision';
+
+// Without distanceInterval Android steps by 25 m or more, too coarse to notice an arrival.
+const PRECISE: Location.LocationOptions = {
+  accuracy: Location.Accuracy.Highest,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  mayShowUserSettingsDialog: false,
+};
+
+export const LOCATION_SETTINGS = { label: 'Open settings', hint: 'Allow it in Settings' };
+
+export async function readLocationAccess(): Promise<LocationAccess> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  // iOS reports every app as denied while the services are off, so ask about them first.
+  if (!(await Location.hasServicesEnabledAsync())) return 'services-off';
+  if (!permission.granted) return permission.status === 'undetermined' ? 'unasked' : 'denied';
+  return isPrecise(permission) ? 'granted' : 'approximate';
+}
+
+export async function mendLocationAccess(access: LocationAccess): Promise<void> {
+  if (access === 'unasked') await Location.requestForegroundPermissionsAsync();
+  else if (access === 'services-off' && Platform.OS === 'android') {
+    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  } else await Linking.openSettings();
+}
+
+function stopper(subscription: Promise<Location.LocationSubscription>, onFailure?: () => void): () => void {
+  const started = subscription.catch(() => onFailure?.());
+  return () => void started.then((watch) => watch?.remove());
+}
+
+export function watchPosition(onFix: (fix: Fix) => void, onFailure: () => void): () => void {
+  return stopper(
+    Location.watchPositionAsync(PRECISE, (reading) => onFix(toFix(reading))),
+    onFailure,
+  );
+}
+
+export function watchHeading(onHeading: (degrees: number) => void): () => void {
+  return stopper(
+    Location.watchHeadingAsync(({ trueHeading, magHeading }) => {
+      // Exactly -1 means unknown; Android also gives small negative headings that are real.
+      const degrees = trueHeading === -1 ? magHeading : trueHeading;
+      onHeading((degrees + 360) % 360);
+    }),
+  );
+}
+
+/** May never settle indoors. */
+export const currentFix = async (): Promise<Fix> => toFix(await Location.getCurrentPositionAsync(PRECISE));
+
+/** Of any age. */
+export async function heldFix(): Promise<Fix | null> {
+  const reading = await Location.getLastKnownPositionAsync().catch(() => null);
+  return reading && toFix(reading);
+}

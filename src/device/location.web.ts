@@ -1,0 +1,50 @@
+import { toFix, type LocationAccess } from '@/lib/fix';
+import type { Fix } from '@/lib/records';
+
+// Not expo-location: its web watch mixes up its own ids with the browser's and hides errors.
+const PRECISE: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
+const ACCESS: Record<PermissionState, LocationAccess> = {
+  granted: 'granted',
+  prompt: 'unasked',
+  denied: 'denied',
+};
+
+export const LOCATION_SETTINGS = { label: 'Check again', hint: 'Allow it in the browser’s site settings' };
+
+// Safari keeps reporting "prompt" after the driver has answered.
+let answer: LocationAccess = 'unasked';
+
+export async function readLocationAccess(): Promise<LocationAccess> {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  return state === 'prompt' ? answer : ACCESS[state];
+}
+
+const requestFix = (options: PositionOptions): Promise<GeolocationPosition> =>
+  new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, options));
+
+export async function mendLocationAccess(): Promise<void> {
+  answer = await requestFix({ maximumAge: Infinity, timeout: 1000 }).then(
+    () => 'granted',
+    (error: GeolocationPositionError) => (error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+  );
+}
+
+export function watchPosition(onFix: (fix: Fix) => void, onFailure: () => void): () => void {
+  const watch = navigator.geolocation.watchPosition(
+    (position) => onFix(toFix(position)),
+    (error) => {
+      if (error.code !== error.PERMISSION_DENIED) return;
+      answer = 'denied';
+      onFailure();
+    },
+    PRECISE,
+  );
+  return () => navigator.geolocation.clearWatch(watch);
+}
+
+/** Browsers give no heading, so the bearing is shown in words. */
+export const watchHeading = (): (() => void) => () => undefined;
+
+export const currentFix = async (): Promise<Fix> => toFix(await requestFix(PRECISE));
+
+export const heldFix = (): Promise<Fix | null> => Promise.resolve(null);

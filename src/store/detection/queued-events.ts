@@ -1,0 +1,85 @@
+import { MINUTE, SECOND } from '@/constants/time';
+import { detector } from '@/device/detector';
+import { showNotice } from '@/device/notifications';
+import { coalesce } from '@/lib/async';
+import { carUsingDevice } from '@/lib/cars';
+import { shouldRest } from '@/lib/detection/drive';
+import { isRepeat, markHandled, type DetectionEvent } from '@/lib/detection/events';
+import { linkConnected, linkDisconnected } from '@/lib/detection/link-rules';
+import { isTracking, observeFix, restDrive, startDrive, walkStarted } from '@/lib/detection/motion-rules';
+import type { Outcome } from '@/lib/detection/notices';
+import { failureMessage } from '@/lib/messages';
+import type { Data, Moment } from '@/lib/records';
+import { explain } from '@/lib/refusal';
+
+import { change, loadData } from '../change';
+import { syncAlarms } from '../followers/alarms';
+import { locateParkedCar, pauseBetweenPolls, pollFix } from './locate';
+import { applyOutcome } from './outcome';
+
+const DRIVE_POLL_MS = 10 * SECOND;
+const LATE_MS = MINUTE;
+
+type EventRule = (data: Data, moment: Moment) => Outcome;
+
+const ignore: EventRule = (data) => ({ data });
+
+/** Reads the device first. The rule then runs on the newest data, so an edit made meanwhile is kept. */
+async function ruleFor(event: DetectionEvent, known: Data): Promise<EventRule> {
+  const { type, at, address } = event;
+  const isLate = Date.now() - at > LATE_MS;
+  if (type === 'vehicle-entered') return (data, { now }) => ({ data: restDrive(startDrive(data, at), now) });
+  if (type === 'walk-started') {
+    const { drive } = known.detection;
+    const unwatched = drive && (!drive.tracking || shouldRest(drive, at));
+    const walker = unwatched && !isLate ? await pollFix(DRIVE_POLL_MS) : null;
+    return (data, moment) => walkStarted(data, at, walker, moment);
+  }
+
+  if (!carUsingDevice(known.cars, address ?? '')) return ignore;
+  // Switching the radio off drops the link too, wherever the car is.
+  if (type === 'link-disconnected' && !isLate && (await detector.signals?.isRadioOff().catch(() => false)))
+    return ignore;
+  const found = type === 'link-disconnected' ? await locateParkedCar(at) : null;
+  return (data, moment) => {
+    const car = carUsingDevice(data.cars, address ?? '');
+    if (!car) return { data };
+    return found ? linkDisconnected(data, car, at, found, moment) : linkConnected(data, car, at);
+  };
+}
+
+async function handle(event: DetectionEvent): Promise<void> {
+  const known = await loadData();
+  if (isRepeat(known, event, Date.now())) return;
+  const rule = await ruleFor(event, known);
+  await applyOutcome((data, moment) => {
+    const outcome = rule(data, moment);
+    return { ...outcome, data: markHandled(outcome.data, event) };
+  });
+  void syncAlarms();
+}
+
+/** An event leaves the queue only after its result is stored, so a kill in between replays it. */
+async function drain(): Promise<void> {
+  for (const event of (await detector.signals?.readEvents()) ?? []) {
+    await handle(event);
+    await detector.signals?.removeEvent(event.id);
+  }
+}
+
+/** Android: handles the waiting events, and follows a drive for as long as one lasts. */
+export const handleQueuedEvents = coalesce(async (): Promise<void> => {
+  if (!detector.signals) return;
+  try {
+    await drain();
+    while (isTracking(await loadData())) {
+      const fix = await pollFix(DRIVE_POLL_MS);
+      await change((data, { now }) => restDrive(fix ? observeFix(data, fix) : data, now));
+      await pauseBetweenPolls();
+      await drain();
+    }
+  } catch (error) {
+    await showNotice(failureMessage("Couldn't save your spot", explain(error)));
+  }
+  await syncAlarms();
+});

@@ -1,0 +1,48 @@
+import { isTracking } from '@/lib/detection/motion-rules';
+import type { Data } from '@/lib/records';
+
+import { archiveOverflow } from '../archive';
+import { transact } from '../change';
+import { usePosition } from '../position';
+import { onDataChange, useStore } from '../state';
+import { fillAddresses } from './addresses';
+import { syncAlarms } from './alarms';
+import { syncDetection } from './detection';
+import { notePhotoOwners, sweepPhotos } from './photos';
+import { syncWalks } from './walks';
+
+/** A move that fails leaves the spots where they are until the next change. */
+export const syncArchive = (): Promise<void> => transact(archiveOverflow).catch(() => undefined);
+
+function releasedPhoto(after: Data, before: Data): boolean {
+  const kept = new Set(after.spots.map(({ photoPath }) => photoPath));
+  return before.spots.some(({ photoPath }) => photoPath !== null && !kept.has(photoPath));
+}
+
+/** After each change, makes the device match what is stored. */
+export function startFollowers(): void {
+  onDataChange((after, before) => {
+    const carsChanged = after.cars !== before.cars;
+    if (
+      carsChanged ||
+      after.timers !== before.timers ||
+      after.settings.testAlarmAt !== before.settings.testAlarmAt
+    ) {
+      void syncWalks();
+      void syncAlarms();
+    }
+    if (carsChanged || isTracking(after) !== isTracking(before)) void syncDetection();
+    if (after.spots === before.spots) return;
+    void syncWalks();
+    void fillAddresses();
+    if (after.spots.length >= before.spots.length) void syncArchive();
+    notePhotoOwners(before.spots);
+    if (releasedPhoto(after, before)) void sweepPhotos();
+  });
+  useStore.subscribe(({ archived }, previous) => {
+    if (previous.archived && archived !== previous.archived) notePhotoOwners(previous.archived);
+  });
+  usePosition.subscribe(({ lastGoodFix }, previous) => {
+    if (lastGoodFix !== previous.lastGoodFix) void syncWalks();
+  });
+}

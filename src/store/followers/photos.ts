@@ -1,0 +1,33 @@
+import { deletePhoto, listPhotos } from '@/device/photo-files';
+import { coalesce } from '@/lib/async';
+import type { Spot } from '@/lib/records';
+
+import { readArchive } from '../archive';
+import { transact } from '../change';
+import { currentData, useStore } from '../state';
+
+/** Paths that a readable record held while this process ran. */
+const onceOwned = new Set<string | null>();
+
+export function notePhotoOwners(spots: Spot[]): void {
+  for (const { photoPath } of spots) onceOwned.add(photoPath);
+}
+
+function unused(paths: string[], spots: Spot[]): string[] {
+  const used = new Set(spots.map(({ photoPath }) => photoPath));
+  return paths.filter((path) => !used.has(path));
+}
+
+async function deleteUnused(): Promise<void> {
+  const candidates = unused(await listPhotos(), currentData().spots);
+  if (candidates.length === 0) return;
+  const orphans = unused(candidates, await readArchive());
+  const { damagedCopies, unreadablePages } = useStore.getState();
+  // A record that cannot be read may be the one that owns a file, so only known leftovers go.
+  const doomed =
+    damagedCopies + unreadablePages > 0 ? orphans.filter((path) => onceOwned.has(path)) : orphans;
+  for (const path of doomed) await deletePhoto(path);
+}
+
+/** Deletes files that no spot uses. A file that will not go waits for the next sweep. */
+export const sweepPhotos = coalesce((): Promise<void> => transact(deleteUnused).catch(() => undefined));

@@ -1,0 +1,13 @@
+import { measureWalks } from '@/lib/walk';
+
+import { change } from '../change';
+import { usePosition } from '../position';
+import { currentData } from '../state';
+
+/** Keeps each timer's walk time in step with the last good fix. */
+export async function syncWalks(): Promise<void> {
+  const fix = usePosition.getState().lastGoodFix;
+  if (!fix || measureWalks(currentData(), fix, Date.now()) === currentData()) return;
+  // After a failed write the last walk time stands, and the next fix tries again.
+  await change((data, { now }) => measureWalks(data, fix, now)).catch(() => undefined);
+}

@@ -1,0 +1,73 @@
+import { create } from 'zustand';
+
+import { showNotice } from '@/device/notifications';
+import { ALERT_PREFIX } from '@/lib/alert-plan';
+import { confirmMove } from '@/lib/detection/motion-rules';
+import { ACTION_LABELS, failureMessage, type MessageEvent } from '@/lib/messages';
+import { withSettings, type Place } from '@/lib/records';
+import { explain } from '@/lib/refusal';
+import type { Destination } from '@/lib/routes';
+
+import { change } from './change';
+import { applyOutcome } from './detection/outcome';
+import { syncAlarms } from './followers/alarms';
+import { undoPickUp, undoSave } from './spot-actions';
+import { answerAlert } from './timer-actions';
+
+/** The screen that a tap asked for, until the navigator has opened it. */
+export const useDestination = create<{ destination: Destination | null }>(() => ({ destination: null }));
+
+function open({ action, data: { spotId, carId } }: MessageEvent): void {
+  const name = action === 'navigate' ? 'Navigate' : 'SpotDetail';
+  if (spotId) useDestination.setState({ destination: { name, params: { spotId } } });
+  else if (carId) useDestination.setState({ destination: { name: 'PlaceOnMap', params: { carId } } });
+}
+
+/** A tap can arrive as an event and as the opening tap, and Android reports it again at later starts. */
+async function openOnce(event: MessageEvent): Promise<void> {
+  const tap = `${event.id} ${event.data.at ?? ''}`;
+  await change((data) => {
+    if (data.settings.lastOpenedTap === tap && event.isOpeningTap) return data;
+    open(event);
+    return withSettings(data, { lastOpenedTap: tap });
+  });
+}
+
+async function perform(event: MessageEvent): Promise<unknown> {
+  const { id, action, data } = event;
+  const spotId = data.spotId ?? '';
+  switch (action) {
+    case 'open':
+      return openOnce(event);
+    case 'navigate':
+      await openOnce(event);
+      return answerAlert(id, 'dismiss');
+    case 'undo-save':
+      return undoSave(spotId);
+    case 'undo-pickup':
+      return undoPickUp(spotId);
+    case 'save-here':
+      return applyOutcome((state, moment) =>
+        confirmMove(state, spotId, JSON.parse(data.place ?? '') as Place, Number(data.at), moment),
+      );
+    case 'delivered':
+      return;
+    default:
+      return answerAlert(id, action);
+  }
+}
+
+/** Resolves once the alarms match, because a background process lives only that long. */
+export async function handleMessageEvent(event: MessageEvent): Promise<void> {
+  const { id, action } = event;
+  if ((action === 'delivered' || action === 'dismiss') && !id.startsWith(ALERT_PREFIX)) return;
+  try {
+    await perform(event);
+  } catch (error) {
+    // The button's notification is gone by now, so silence would look like success.
+    if (action !== 'open' && action !== 'delivered' && action !== 'navigate') {
+      await showNotice(failureMessage(`“${ACTION_LABELS[action]}” did not work`, explain(error)));
+    }
+  }
+  await syncAlarms();
+}

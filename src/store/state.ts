@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+import { EMPTY_DATA, type Data, type Spot } from '@/lib/records';
+
+interface StoreState {
+  /** What storage holds. It changes only after a write has succeeded. */
+  data: Data;
+  loaded: boolean;
+  loadProblem: string | null;
+  /** Null until something needs the archive. */
+  archived: Spot[] | null;
+  unreadablePages: number;
+  damagedCopies: number;
+}
+
+export const useStore = create<StoreState>(() => ({
+  data: EMPTY_DATA,
+  loaded: false,
+  loadProblem: null,
+  archived: null,
+  unreadablePages: 0,
+  damagedCopies: 0,
+}));
+
+export const currentData = (): Data => useStore.getState().data;
+
+export function useData<T>(select: (data: Data) => T): T {
+  return useStore((state) => select(state.data));
+}
+
+export function onDataChange(listener: (after: Data, before: Data) => void): void {
+  useStore.subscribe((state, previous) => {
+    if (previous.loaded && state.data !== previous.data) listener(state.data, previous.data);
+  });
+}

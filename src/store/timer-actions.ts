@@ -1,0 +1,48 @@
+import { SECOND } from '@/constants/time';
+import { openAlarmRemedy, requestNotifications } from '@/device/alarm-access';
+import type { AlarmProblem } from '@/lib/alarm-problems';
+import * as alerts from '@/lib/alert-plan';
+import { toInstant } from '@/lib/records';
+import * as timers from '@/lib/timers';
+
+import { change, type Change } from './change';
+import { rearmAlarms } from './followers/alarms';
+import { updateSettings } from './settings-actions';
+import { currentData } from './state';
+
+const TEST_DELAY_MS = 10 * SECOND;
+
+async function askForNotificationsOnce(): Promise<void> {
+  if (currentData().settings.askedForNotifications) return;
+  await requestNotifications();
+  void rearmAlarms();
+  await updateSettings({ askedForNotifications: true });
+}
+
+export async function setTimer(spotId: string, expiry: timers.Expiry, leadMin?: number): Promise<Change> {
+  const result = await change((data, moment) =>
+    timers.setTimer(data, spotId, expiry, leadMin ?? timers.preferredLead(data), moment),
+  );
+  // The timer is kept whatever the answer; the alarm check reports a refusal.
+  askForNotificationsOnce().catch(() => undefined);
+  return result;
+}
+
+export const addTime = (spotId: string, minutes: number): Promise<Change> =>
+  change((data, moment) => timers.addTime(data, spotId, minutes, moment));
+
+export const cancelTimer = (spotId: string): Promise<Change> =>
+  change((data) => timers.cancelTimer(data, spotId));
+
+export const answerAlert = (alertId: string, answer: alerts.AlertAnswer): Promise<Change> =>
+  change((data, moment) => alerts.answerAlert(data, alertId, answer, moment));
+
+export async function testAlarm(): Promise<void> {
+  await askForNotificationsOnce();
+  await updateSettings({ testAlarmAt: toInstant(Date.now() + TEST_DELAY_MS) });
+}
+
+export async function mendAlarmProblem(problem: AlarmProblem): Promise<void> {
+  await openAlarmRemedy(problem);
+  await rearmAlarms();
+}
