@@ -1,0 +1,13 @@
+import { detector } from '@/device/detector';
+import { onMessageEvent } from '@/device/notifications';
+import { handleBackgroundFixes } from '@/store/detection/background-fixes';
+import { handleQueuedEvents } from '@/store/detection/queued-events';
+import { startFollowers } from '@/store/followers';
+import { handleMessageEvent } from '@/store/message-events';
+
+/** Everything that has to work with no screen mounted. */
+export function registerBackgroundHandlers(): void {
+  startFollowers();
+  onMessageEvent(handleMessageEvent);
+  detector.register({ onEvents: handleQueuedEvents, onFixes: handleBackgroundFixes });
+}

@@ -1,0 +1,65 @@
+import { NavigationContainer, StackActions, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { CarSettingsPage, CarsPage } from '@/features/cars';
+import { FirstRunPage } from '@/features/first-run';
+import { NavigatePage } from '@/features/guidance';
+import { HistoryPage } from '@/features/history';
+import { MainMapPage, PlaceOnMapPage, SpotDetailPage } from '@/features/parking';
+import { CameraPage, PhotoPage } from '@/features/photos';
+import { SettingsPage } from '@/features/settings';
+import { usePalette } from '@/hooks/use-palette';
+import type { Routes } from '@/lib/routes';
+import { useDestination } from '@/store/message-events';
+import { useData } from '@/store/state';
+
+import { navigationTheme } from './themes';
+
+const Stack = createNativeStackNavigator<Routes>();
+const TITLE = { formatter: (): string => 'Parked Car Locator' };
+
+export function Navigator(): ReactElement {
+  const palette = usePalette();
+  const navigation = useNavigationContainerRef<Routes>();
+  const hasCar = useData((data) => data.cars.length > 0);
+  const destination = useDestination((state) => state.destination);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !destination) return;
+    useDestination.setState({ destination: null });
+    const { name, params } = navigation.getCurrentRoute() ?? {};
+    const isThere =
+      name === destination.name && JSON.stringify(params) === JSON.stringify(destination.params);
+    if (hasCar && !isThere) navigation.dispatch(StackActions.push(destination.name, destination.params));
+  }, [destination, hasCar, isReady, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme(palette)}
+      documentTitle={TITLE}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasCar ? (
+          <>
+            <Stack.Screen name="MainMap" component={MainMapPage} />
+            <Stack.Screen name="PlaceOnMap" component={PlaceOnMapPage} />
+            <Stack.Screen name="SpotDetail" component={SpotDetailPage} />
+            <Stack.Screen name="Camera" component={CameraPage} />
+            <Stack.Screen name="Photo" component={PhotoPage} />
+            <Stack.Screen name="Navigate" component={NavigatePage} />
+            <Stack.Screen name="History" component={HistoryPage} />
+            <Stack.Screen name="Cars" component={CarsPage} />
+            <Stack.Screen name="CarSettings" component={CarSettingsPage} />
+            <Stack.Screen name="Settings" component={SettingsPage} />
+          </>
+        ) : (
+          <Stack.Screen name="FirstRun" component={FirstRunPage} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,89 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import ionicons from 'react-native-vector-icons/Fonts/Ionicons.ttf';
+
+import { ErrorBoundary, ProblemScreen } from '@/components/problem-screen';
+import { QuestionDialog } from '@/components/question-dialog';
+import { ToastHost } from '@/components/toast';
+import { CARD_WIDTH, SPACE } from '@/constants/metrics';
+import { AlarmCard } from '@/features/timer';
+import { usePagesHidden } from '@/hooks/use-modal-layer';
+import { usePalette } from '@/hooks/use-palette';
+import { useStore } from '@/store/state';
+
+import { Navigator } from './navigator';
+import { startUp } from './start-up';
+import { PAPER_SETTINGS, paperTheme } from './themes';
+
+void preventAutoHideAsync();
+
+function Pages(): ReactElement | null {
+  const hidden = usePagesHidden();
+  const isLoaded = useStore((state) => state.loaded);
+  const problem = useStore((state) => state.loadProblem);
+  const [hasFont, fontError] = useFonts({ Ionicons: ionicons });
+  const isReady = (isLoaded || problem !== null) && (hasFont || fontError !== null);
+
+  useEffect(() => void startUp(), []);
+  useEffect(() => {
+    if (isReady) hideSplash();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <View {...hidden} role="main" style={styles.fill}>
+      {problem ? (
+        <ProblemScreen title="Could not open your parking" problem={problem} onRetry={startUp} />
+      ) : (
+        <Navigator />
+      )}
+    </View>
+  );
+}
+
+export function Root(): ReactElement {
+  const palette = usePalette();
+  useEffect(() => void setBackgroundColorAsync(palette.page), [palette]);
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <PaperProvider theme={paperTheme(palette)} settings={PAPER_SETTINGS}>
+          <StatusBar style={palette.dark ? 'light' : 'dark'} />
+          <ErrorBoundary>
+            {/* Sheets and dialogs open in this host, so the alarm and toasts stay above them. */}
+            <Portal.Host>
+              <Pages />
+              <QuestionDialog />
+            </Portal.Host>
+          </ErrorBoundary>
+          <SafeAreaView style={styles.top}>
+            <View style={styles.notices}>
+              <AlarmCard />
+              <ToastHost />
+            </View>
+          </SafeAreaView>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  top: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  notices: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: CARD_WIDTH,
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,52 @@
+import { SECOND } from '@/constants/time';
+import { onForegroundChange, onNetworkReturn, onStorageWrittenElsewhere } from '@/device/lifecycle';
+import { openingTap } from '@/device/notifications';
+import { sleep } from '@/lib/async';
+import { loadData, reloadData } from '@/store/change';
+import { handleQueuedEvents } from '@/store/detection/queued-events';
+import { syncArchive } from '@/store/followers';
+import { retryAddresses } from '@/store/followers/addresses';
+import { rearmAlarms } from '@/store/followers/alarms';
+import { recheckDetection } from '@/store/followers/detection';
+import { sweepPhotos } from '@/store/followers/photos';
+import { handleMessageEvent } from '@/store/message-events';
+import { refreshAccess, syncSensors } from '@/store/position';
+import { applyRetention } from '@/store/settings-actions';
+
+// Long enough for the first screen and a first tap to go ahead of anything that reads the archive.
+const HOUSEKEEPING_DELAY_MS = 1.5 * SECOND;
+
+let isListening = false;
+
+/** The driver may have changed any permission while away. Each job reports its own failure on screen. */
+function resume(): void {
+  void Promise.allSettled([
+    refreshAccess(),
+    rearmAlarms(),
+    recheckDetection().then(handleQueuedEvents),
+    retryAddresses(),
+  ]);
+}
+
+function listen(): void {
+  isListening = true;
+  onForegroundChange((foreground) => (foreground ? resume() : syncSensors()));
+  onNetworkReturn(() => void retryAddresses());
+  onStorageWrittenElsewhere(() => void Promise.allSettled([reloadData()]));
+}
+
+async function keepHouse(): Promise<void> {
+  await syncArchive();
+  await sleep(HOUSEKEEPING_DELAY_MS);
+  await applyRetention();
+  await sweepPhotos();
+}
+
+/** Runs when a screen is first shown, and again when the driver retries a failed load. */
+export async function startUp(): Promise<void> {
+  const loaded = await loadData().catch(() => null);
+  if (!loaded) return;
+  if (!isListening) listen();
+  resume();
+  await Promise.allSettled([openingTap().then((tap) => tap && handleMessageEvent(tap)), keepHouse()]);
+}

@@ -1,0 +1,57 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { Icon, type IconName } from '@/components/icon';
+import type { Palette } from '@/constants/colors';
+
+export const PAPER_SETTINGS = {
+  icon: ({ name, color, size }: { name: string; color?: string; size: number }): ReactElement => (
+    <Icon name={name as IconName} color={color} size={size} />
+  ),
+};
+
+export function paperTheme(palette: Palette): MD3Theme {
+  const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
+  const { card } = palette;
+  // The system font, at whatever line height the text size needs.
+  const fonts = Object.fromEntries(
+    Object.entries(base.fonts).map(([name, font]) => [
+      name,
+      { ...font, fontFamily: 'System', lineHeight: undefined },
+    ]),
+  ) as unknown as MD3Theme['fonts'];
+  return {
+    ...base,
+    fonts,
+    colors: {
+      ...base.colors,
+      primary: palette.accentFill,
+      onPrimary: palette.onFill,
+      secondaryContainer: palette.selected,
+      onSecondaryContainer: palette.accent,
+      background: palette.page,
+      surface: card,
+      surfaceDisabled: palette.inset,
+      onSurface: palette.text,
+      onSurfaceVariant: palette.secondary,
+      onSurfaceDisabled: palette.quiet,
+      outline: palette.borderStrong,
+      backdrop: palette.scrim,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}
+
+export const navigationTheme = (palette: Palette): Theme => ({
+  ...DefaultTheme,
+  dark: palette.dark,
+  colors: { ...DefaultTheme.colors, background: palette.page, card: palette.card },
+});

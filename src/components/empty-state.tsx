@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Words } from './words';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  hint: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, hint, children }: EmptyStateProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Card style={[styles.card, { borderColor: palette.borderStrong }]}>
+      <Icon name={icon} size={26} color={palette.quiet} />
+      <Words kind="strong" centered>
+        {title}
+      </Words>
+      <Words kind="caption" color="quiet" centered>
+        {hint}
+      </Words>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: SPACE.xs, borderStyle: 'dashed' },
+});

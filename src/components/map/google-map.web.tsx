@@ -1,0 +1,2 @@
+/** A browser always gets the stand-in. */
+export const GoogleMap = null;

@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+import type { MapCamera } from '@/hooks/use-map-view';
+import { useSensor } from '@/hooks/use-sensor';
+import type { LatLng } from '@/lib/geo';
+import { useData } from '@/store/state';
+
+import { Card } from '../card';
+import { RoundButton } from '../round-button';
+import { Row } from '../stack';
+import { GoogleMap } from './google-map';
+import type { MapMarker } from './map-types';
+import { MarkerList } from './marker-list';
+import { StandInMap, ZoomButtons } from './stand-in-map';
+
+const NO_MARKERS: MapMarker[] = [];
+
+interface SpotMapProps {
+  camera: MapCamera;
+  markers?: MapMarker[];
+  route?: LatLng[];
+  live?: boolean;
+  /** Extra round buttons for the top corner. */
+  controls?: ReactNode;
+  /** Drawn over the map. */
+  children?: ReactNode;
+}
+
+function LiveSensors(): null {
+  useSensor('position');
+  useSensor('heading');
+  return null;
+}
+
+export function SpotMap({
+  camera,
+  markers = NO_MARKERS,
+  route,
+  live = false,
+  controls,
+  children,
+}: SpotMapProps): ReactElement {
+  const satellite = useData((data) => data.settings.mapType === 'satellite');
+  const Renderer = GoogleMap ?? StandInMap;
+  return (
+    <Card style={styles.card}>
+      {live && <LiveSensors />}
+      <View style={styles.canvas} onLayout={({ nativeEvent }) => camera.resize(nativeEvent.layout)}>
+        <Renderer camera={camera} markers={markers} route={route} live={live} satellite={satellite} />
+        {children}
+        <Row style={styles.controls}>
+          {camera.isMoved && (
+            <RoundButton label="Recentre" icon="locate" onPress={() => camera.moveTo(null)} />
+          )}
+          {!GoogleMap && <ZoomButtons camera={camera} />}
+          {controls}
+        </Row>
+      </View>
+      {!GoogleMap && markers.length > 0 && <MarkerList markers={markers} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 0, gap: 0 },
+  canvas: { flexGrow: 1, minHeight: 160, overflow: 'hidden' },
+  controls: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, pointerEvents: 'box-none' },
+});

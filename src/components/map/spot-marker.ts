@@ -1,0 +1,17 @@
+import { DARK } from '@/constants/colors';
+import type { Car, Spot } from '@/lib/records';
+
+import type { MapMarker } from './map-types';
+
+export function spotMarker({ id, lat, lng }: Spot, car: Car | undefined, onPress: () => unknown): MapMarker {
+  const label = car?.name ?? 'Car';
+  return {
+    id,
+    lat,
+    lng,
+    label,
+    name: `${label} parking spot`,
+    color: car?.color ?? DARK.accentFill,
+    onPress,
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Banner } from 'react-native-paper';
+
+import { RADIUS, TOUCH, TYPE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+
+import { tint } from './card';
+
+interface NoticeProps {
+  children: string;
+  actions: { label: string; onPress: () => unknown }[];
+}
+
+/** A standing warning with its way out. */
+export function Notice({ children, actions }: NoticeProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Banner
+      visible
+      elevation={0}
+      style={[
+        styles.banner,
+        { backgroundColor: palette.card, borderColor: tint(palette.warning).borderColor },
+      ]}
+      actions={actions.map(({ label, onPress }) => ({
+        label,
+        onPress: () => void onPress(),
+        textColor: palette.accent,
+        contentStyle: styles.action,
+        labelStyle: TYPE.strong,
+      }))}
+    >
+      {children}
+    </Banner>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADIUS.lg, borderWidth: 1 },
+  action: { minHeight: TOUCH },
+});

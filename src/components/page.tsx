@@ -1,0 +1,100 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, SPACE } from '@/constants/metrics';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { themedStyles } from '@/hooks/use-palette';
+
+import { Reveal } from './reveal';
+import { RoundButton } from './round-button';
+import { Column, Row } from './stack';
+import { Words } from './words';
+
+/** The safe, keyboard-aware column that every screen sits in. */
+export function Frame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        {children}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+interface HeaderProps {
+  overline: string;
+  title: string;
+  /** The first screen has nowhere to go back to. */
+  root?: boolean;
+}
+
+interface PageProps extends HeaderProps {
+  footer?: ReactNode;
+  /** `fill` lets a child such as a map take the spare height; `list` leaves scrolling to the child. */
+  layout?: 'blocks' | 'fill' | 'list';
+  children?: ReactNode;
+}
+
+function Header({ overline, title, root }: HeaderProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md" style={styles.header}>
+      {!root && <RoundButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
+      <View style={styles.fill}>
+        <Words kind="overline" color="quiet" numberOfLines={1}>
+          {overline}
+        </Words>
+        <Words kind="title" role="heading" aria-level={1}>
+          {title}
+        </Words>
+      </View>
+    </Row>
+  );
+}
+
+export function Page({ footer, layout = 'blocks', children, ...header }: PageProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Frame>
+      <Header {...header} />
+      {layout === 'list' ? (
+        children
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, layout === 'fill' && styles.filledBody]}
+        >
+          {layout === 'fill'
+            ? children
+            : Children.map(children, (block, order) => block && <Reveal order={order}>{block}</Reveal>)}
+        </ScrollView>
+      )}
+      {footer ? (
+        <Column gap="sm" style={styles.footer}>
+          {footer}
+        </Column>
+      ) : null}
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.page },
+    column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    fill: { flex: 1 },
+    header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+    body: { gap: SPACE.xl, padding: SPACE.lg, paddingTop: SPACE.xs },
+    filledBody: { flexGrow: 1, gap: SPACE.md },
+    footer: {
+      paddingHorizontal: SPACE.lg,
+      paddingVertical: SPACE.md,
+      borderTopWidth: 1,
+      borderColor: palette.border,
+    },
+  }),
+);

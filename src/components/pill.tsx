@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
+
+import { RADIUS, SPACE, TYPE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Dot } from './marks';
+
+interface PillProps {
+  label: string;
+  onPress: () => unknown;
+  /** The spoken name, where the label alone says too little. */
+  name?: string;
+  selected?: boolean;
+  disabled?: boolean;
+  dot?: string;
+  testID?: string;
+}
+
+export function Pill({
+  label,
+  onPress,
+  name = label,
+  selected = false,
+  disabled,
+  dot,
+  testID,
+}: PillProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Chip
+      mode="outlined"
+      compact
+      selected={selected}
+      showSelectedCheck={false}
+      disabled={disabled}
+      testID={testID}
+      // Paper passes no selected state to the browser.
+      accessibilityLabel={selected && Platform.OS === 'web' ? `${name}, selected` : name}
+      onPress={() => onPress()}
+      icon={dot ? () => <Dot color={dot} /> : undefined}
+      style={[
+        styles.pill,
+        {
+          backgroundColor: selected ? palette.selected : palette.raised,
+          borderColor: selected ? palette.accentFill : palette.borderStrong,
+        },
+        disabled && styles.disabled,
+      ]}
+      textStyle={[styles.label, { color: selected ? palette.accent : palette.secondary }]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+export function PillScroller({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { borderRadius: RADIUS.pill, borderWidth: 1 },
+  disabled: { opacity: 0.4 },
+  label: { ...TYPE.label, marginVertical: 14, letterSpacing: 0, minWidth: SPACE.xl, textAlign: 'center' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { gap: SPACE.sm },
+});

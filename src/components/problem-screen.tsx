@@ -1,0 +1,51 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+
+import { Button } from './button';
+import { Frame } from './page';
+import { Words } from './words';
+
+interface ProblemScreenProps {
+  title: string;
+  problem: string;
+  onRetry: () => unknown;
+}
+
+export function ProblemScreen({ title, problem, onRetry }: ProblemScreenProps): ReactElement {
+  return (
+    <Frame>
+      <ScrollView contentContainerStyle={styles.body}>
+        <Words kind="title" role="heading" aria-level={1}>
+          {title}
+        </Words>
+        <Words color="secondary">{problem}</Words>
+        <Button kind="primary" label="Try again" onPress={onRetry} />
+      </ScrollView>
+    </Frame>
+  );
+}
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <ProblemScreen
+        title="Something went wrong"
+        problem="This screen could not be shown. Your saved spots and timers are safe."
+        onRetry={() => this.setState({ failed: false })}
+      />
+    );
+  }
+}
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, padding: SPACE.xl },
+});

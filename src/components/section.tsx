@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Column } from './stack';
+import { Words } from './words';
+
+export function Section({
+  title,
+  hint,
+  children,
+}: {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Column>
+      <Column gap="xs">
+        <Words kind="heading" role="heading" aria-level={2}>
+          {title}
+        </Words>
+        {hint ? (
+          <Words kind="caption" color="quiet">
+            {hint}
+          </Words>
+        ) : null}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+export function Labelled({ label, children }: { label: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Words kind="overline" color="quiet">
+        {label}
+      </Words>
+      {children}
+    </Column>
+  );
+}

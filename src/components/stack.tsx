@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACE } from '@/constants/metrics';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+  grow?: boolean;
+}
+
+export function Column({ gap = 'md', grow, style, ...view }: StackProps): ReactElement {
+  return <View {...view} style={[{ gap: SPACE[gap] }, grow && styles.grow, style]} />;
+}
+
+export function Row({ gap = 'sm', wrap, style, ...column }: StackProps & { wrap?: boolean }): ReactElement {
+  return <Column {...column} gap={gap} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

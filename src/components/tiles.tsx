@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { themedStyles, usePalette } from '@/hooks/use-palette';
+
+import { Icon, type IconName } from './icon';
+import { Press } from './press';
+import { Words } from './words';
+
+export function Grid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+export function Cell({ label, value, wide }: { label: string; value: string; wide?: boolean }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={[styles.box, styles.cell, wide && styles.wide]}>
+      <Words kind="overline" color="quiet">
+        {label}
+      </Words>
+      <Words kind={wide ? 'body' : 'strong'}>{value}</Words>
+    </View>
+  );
+}
+
+interface TileProps {
+  label: string;
+  icon: IconName;
+  onPress: () => unknown;
+  danger?: boolean;
+}
+
+export function Tile({ label, icon, onPress, danger }: TileProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <Press aria-label={label} onPress={() => onPress()} style={[styles.box, styles.tile]}>
+      <Icon name={icon} color={danger ? palette.danger : palette.accent} />
+      <Words kind="label" color={danger ? 'danger' : 'secondary'} centered>
+        {label}
+      </Words>
+    </Press>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+    box: {
+      flexGrow: 1,
+      gap: SPACE.xs,
+      borderRadius: RADIUS.md,
+      borderWidth: 1,
+      borderColor: palette.border,
+      backgroundColor: palette.raised,
+    },
+    cell: { flexBasis: '45%', padding: SPACE.md },
+    wide: { flexBasis: '100%' },
+    tile: {
+      flexBasis: '30%',
+      minHeight: 72,
+      padding: SPACE.sm,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  }),
+);

@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { SPACE } from '@/constants/metrics';
+import { SECOND } from '@/constants/time';
+import { usePalette } from '@/hooks/use-palette';
+import { hideToast, useToast, type Toast } from '@/hooks/use-toast';
+
+import { Button } from './button';
+import { Card } from './card';
+import { Row } from './stack';
+import { Words } from './words';
+
+function ToastCard({ tone, title, detail, action }: Toast): ReactElement {
+  const palette = usePalette();
+  const shownMs = (tone === 'danger' ? 15 : action ? 8 : detail ? 5 : 2.5) * SECOND;
+  const left = useSharedValue(1);
+  const draining = useAnimatedStyle(() => ({ transform: [{ scaleX: left.get() }] }));
+
+  useEffect(() => {
+    // Elsewhere the live region announces it.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(`${title} ${detail ?? ''}`);
+    left.set(withTiming(0, { duration: shownMs, easing: Easing.linear }));
+    const timeout = setTimeout(hideToast, shownMs);
+    return () => clearTimeout(timeout);
+  }, [detail, left, shownMs, title]);
+
+  const act = (): void => {
+    hideToast();
+    action?.run();
+  };
+
+  return (
+    <Card style={[styles.card, { borderColor: palette.borderStrong, borderLeftColor: palette[tone] }]}>
+      <Row wrap style={styles.through}>
+        <View style={styles.text}>
+          <Words kind="strong">{title}</Words>
+          {detail ? (
+            <Words kind="caption" color="secondary">
+              {detail}
+            </Words>
+          ) : null}
+        </View>
+        {action && <Button label={action.label} onPress={act} />}
+      </Row>
+      <Animated.View style={[styles.bar, { backgroundColor: palette[tone] }, draining]} />
+    </Card>
+  );
+}
+
+/** Only its button takes touches. */
+export function ToastHost(): ReactElement {
+  const { toast, serial } = useToast();
+  return (
+    <View role="status" aria-live="polite" style={styles.through}>
+      {toast && <ToastCard key={serial} {...toast} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  through: { pointerEvents: 'box-none' },
+  card: { pointerEvents: 'box-none', borderLeftWidth: 4, paddingVertical: SPACE.md },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2, pointerEvents: 'none' },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    transformOrigin: 'left',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Field } from '@/components/field';
+import { Icon } from '@/components/icon';
+import { Press } from '@/components/press';
+import { Labelled } from '@/components/section';
+import { Row } from '@/components/stack';
+import { CAR_COLORS } from '@/constants/colors';
+import { TOUCH } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import { useData } from '@/store/state';
+
+import type { CarForm } from '../hooks/use-car-draft';
+
+const FIRST_COLORS = 10;
+
+export function CarFields({ form, onSubmit }: { form: CarForm; onSubmit: () => unknown }): ReactElement {
+  const palette = usePalette();
+  const carCount = useData((data) => data.cars.length);
+  const colors = CAR_COLORS.filter(
+    ({ hex }, index) => index < FIRST_COLORS || carCount >= FIRST_COLORS || hex === form.color,
+  );
+  return (
+    <Card>
+      <Field
+        label="Name"
+        placeholder="Such as Family car"
+        value={form.name}
+        error={form.error}
+        returnKeyType="done"
+        onChangeText={form.setName}
+        onSubmitEditing={() => onSubmit()}
+      />
+      <Labelled label="Colour">
+        <Row wrap gap="xs" style={styles.swatches} role="radiogroup" aria-label="Colour">
+          {colors.map(({ name, hex }) => (
+            <Press
+              key={hex}
+              role="radio"
+              aria-label={name}
+              aria-checked={hex === form.color}
+              onPress={() => form.setColor(hex)}
+              style={[styles.ring, hex === form.color && { borderColor: palette.text }]}
+            >
+              <View style={[styles.swatch, { backgroundColor: hex }]}>
+                {hex === form.color && <Icon name="checkmark" color={palette.onFill} />}
+              </View>
+            </Press>
+          ))}
+        </Row>
+      </Labelled>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: { columnGap: 2 },
+  ring: {
+    width: TOUCH,
+    height: TOUCH,
+    padding: 3,
+    borderRadius: TOUCH,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  swatch: { flex: 1, borderRadius: TOUCH, alignItems: 'center', justifyContent: 'center' },
+});

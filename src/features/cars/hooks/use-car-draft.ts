@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { useSingleRun } from '@/hooks/use-single-run';
+import { attempt } from '@/hooks/use-toast';
+import { unusedColor } from '@/lib/cars';
+import type { Car } from '@/lib/records';
+import { tryRule } from '@/lib/refusal';
+import { cleanName } from '@/lib/text';
+import { addCar, editCar } from '@/store/car-actions';
+import { currentData } from '@/store/state';
+
+export interface CarForm {
+  name: string;
+  color: string;
+  error: string | null;
+  isDirty: boolean;
+  setName: (name: string) => void;
+  setColor: (color: string) => void;
+  save: (onSaved?: () => void) => Promise<void>;
+}
+
+export function useCarDraft(car?: Car): CarForm {
+  const [initial] = useState(() => car ?? { name: '', color: unusedColor(currentData().cars) });
+  const [name, setName] = useState(initial.name);
+  const [color, setColor] = useState(initial.color);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [run] = useSingleRun();
+  const { refusal } = tryRule(() => cleanName(name));
+
+  const save = (onSaved?: () => void): Promise<void> =>
+    run(async () => {
+      setWasSubmitted(true);
+      if (refusal) return;
+      await attempt(async () => {
+        await (car ? editCar(car.id, { name, color }) : addCar({ name, color }));
+        onSaved?.();
+      });
+    });
+
+  const error = wasSubmitted || name.trim() !== '' ? refusal : null;
+  return {
+    name,
+    color,
+    error,
+    isDirty: name !== initial.name || color !== initial.color,
+    setName,
+    setColor,
+    save,
+  };
+}

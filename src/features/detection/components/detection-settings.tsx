@@ -1,0 +1,64 @@
+import { useState, type ReactElement } from 'react';
+
+import { Choices, type Choice } from '@/components/rows';
+import { Section } from '@/components/section';
+import { detector } from '@/device/detector';
+import { confirm } from '@/hooks/use-confirm';
+import { attempt } from '@/hooks/use-toast';
+import type { Car } from '@/lib/records';
+import { requestDetection, setAutoMode } from '@/store/car-actions';
+
+import { DetectionNotice } from './detection-notice';
+import { DevicePicker } from './device-picker';
+
+const ACCESS = { bluetooth: 'access to nearby devices', motion: 'access to physical activity' };
+
+function modeChoices(car: Car): Choice<Car['autoMode']>[] {
+  const { bluetooth, motion } = detector.unavailable;
+  const link = car.btDeviceName
+    ? `Saves when ${car.btDeviceName} disconnects. Tap to change.`
+    : 'Saves when the car’s hands-free link drops.';
+  return [
+    { value: 'off', title: 'Off' },
+    { value: 'bluetooth', title: 'Bluetooth', caption: bluetooth ?? link, disabled: !!bluetooth },
+    {
+      value: 'motion',
+      title: 'Motion',
+      caption: motion ?? 'Saves when a drive turns into a walk. Uses more battery.',
+      disabled: !!motion,
+    },
+  ];
+}
+
+export function DetectionSettings({ car }: { car: Car }): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+
+  const choose = async (mode: Car['autoMode']): Promise<unknown> => {
+    if (mode === 'off') return setAutoMode(car.id, { mode });
+    const agreed =
+      mode === car.autoMode ||
+      (await confirm({
+        title: 'Allow detection with the app closed?',
+        body: `The phone will ask for location (choose precise, and “all the time” or “always”), notifications, and ${ACCESS[mode]}. Your position stays on this device.`,
+        yes: 'Continue',
+      }));
+    if (!agreed || !(await requestDetection(car.id, mode))) return;
+    return mode === 'motion' ? setAutoMode(car.id, { mode }) : setIsPicking(true);
+  };
+
+  return (
+    <Section
+      title="Automatic detection"
+      hint="Saves the spot for you, with the screen off. A change applies at once."
+    >
+      <DetectionNotice carId={car.id} />
+      <Choices
+        label="Automatic detection"
+        choices={modeChoices(car)}
+        chosen={car.autoMode}
+        onChoose={(mode) => attempt(() => choose(mode))}
+      />
+      {isPicking && <DevicePicker car={car} onClose={() => setIsPicking(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Problem } from '@/components/field';
+import { Choices } from '@/components/rows';
+import { Sheet } from '@/components/sheet';
+import { attempt } from '@/hooks/use-toast';
+import { carUsingDevice, type BondedDevice } from '@/lib/cars';
+import type { Car } from '@/lib/records';
+import { explain } from '@/lib/refusal';
+import { listBondedDevices, setAutoMode } from '@/store/car-actions';
+import { useData } from '@/store/state';
+
+const findDevices = (): Promise<BondedDevice[] | string> => listBondedDevices().catch(explain);
+
+export function DevicePicker({ car, onClose }: { car: Car; onClose: () => void }): ReactElement {
+  const cars = useData((data) => data.cars);
+  const [found, setFound] = useState<BondedDevice[] | string>([]);
+  useEffect(() => void findDevices().then(setFound), []);
+
+  if (typeof found === 'string') {
+    return (
+      <Sheet
+        title="Pick the car’s device"
+        onClose={onClose}
+        footer={<Button label="Check again" onPress={() => findDevices().then(setFound)} />}
+      >
+        <Problem>{found}</Problem>
+      </Sheet>
+    );
+  }
+
+  const choices = found.map(({ address, name }) => {
+    const owner = carUsingDevice(cars, address);
+    const isTaken = !!owner && owner.id !== car.id;
+    return {
+      value: address,
+      title: name,
+      caption: isTaken ? `Already used by ${owner.name}` : address,
+      disabled: isTaken,
+    };
+  });
+  const choose = async (address: string | null): Promise<void> => {
+    const device = found.find((other) => other.address === address);
+    if (device) await setAutoMode(car.id, { mode: 'bluetooth', device });
+    onClose();
+  };
+  return (
+    <Sheet title="Pick the car’s device" onClose={onClose}>
+      <Choices
+        label="Paired devices"
+        choices={choices}
+        chosen={car.btDeviceAddress}
+        onChoose={(address) => attempt(() => choose(address))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { DetectionNotice } from './components/detection-notice';
+export { DetectionSettings } from './components/detection-settings';

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Icon, type IconName } from '@/components/icon';
+import { Page } from '@/components/page';
+import { Column, Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { usePalette } from '@/hooks/use-palette';
+import { attempt } from '@/hooks/use-toast';
+import { askForLocation } from '@/store/position';
+
+const PERMISSIONS: { icon: IconName; name: string; why: string }[] = [
+  {
+    icon: 'location-outline',
+    name: 'Location',
+    why: 'Saves where you park and leads you back. Asked next, for while you use the app.',
+  },
+  {
+    icon: 'alarm-outline',
+    name: 'Notifications',
+    why: 'Ring before the meter runs out. Asked when you set your first timer.',
+  },
+  {
+    icon: 'camera-outline',
+    name: 'Camera',
+    why: 'Records the floor or bay. Asked when you take your first photo.',
+  },
+];
+
+export function Welcome({ onDone }: { onDone: () => void }): ReactElement {
+  const palette = usePalette();
+  const ask = (): void => {
+    // The form does not wait for the answer, so a refusal cannot block it.
+    void attempt(askForLocation);
+    onDone();
+  };
+  return (
+    <Page
+      root
+      overline="Welcome"
+      title="Parked Car Locator"
+      footer={<Button kind="primary" label="Continue" onPress={ask} />}
+    >
+      <Words color="secondary">
+        One tap saves the spot, an alarm warns before the meter runs out, and an arrow leads you back.
+      </Words>
+      <Card>
+        {PERMISSIONS.map(({ icon, name, why }) => (
+          <Row key={name} gap="lg">
+            <Icon name={icon} size={26} color={palette.accent} />
+            <Column grow gap="xs">
+              <Words kind="strong">{name}</Words>
+              <Words kind="caption" color="quiet">
+                {why}
+              </Words>
+            </Column>
+          </Row>
+        ))}
+      </Card>
+      <Words kind="caption" color="quiet">
+        There is no account. Your spots, notes and photos are stored only on this device.
+      </Words>
+    </Page>
+  );
+}

@@ -1,0 +1,1 @@
+export { FirstRunPage } from './pages/first-run-page';

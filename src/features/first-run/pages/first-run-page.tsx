@@ -1,0 +1,28 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { DamageNotice } from '@/components/damage-notice';
+import { Page } from '@/components/page';
+import { Column } from '@/components/stack';
+import { CarFields, useCarDraft } from '@/features/cars';
+
+import { Welcome } from '../components/welcome';
+
+export function FirstRunPage(): ReactElement {
+  const [isWelcomed, setIsWelcomed] = useState(false);
+  const form = useCarDraft();
+  if (!isWelcomed) return <Welcome onDone={() => setIsWelcomed(true)} />;
+  return (
+    <Page
+      root
+      overline="Last step"
+      title="Create your first car"
+      footer={<Button kind="primary" label="Create car" onPress={form.save} />}
+    >
+      <Column>
+        <DamageNotice />
+        <CarFields form={form} onSubmit={form.save} />
+      </Column>
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { SECOND } from '@/constants/time';
+import { useNow } from '@/hooks/use-now';
+import { usePalette } from '@/hooks/use-palette';
+import { useWayTo } from '@/hooks/use-way-to';
+import { isAccurate } from '@/lib/fix';
+import { formatDistance, formatMinutes, formatTime } from '@/lib/format';
+import type { Spot } from '@/lib/records';
+import { routeProgress, type RouteCache } from '@/lib/route';
+import { usePosition } from '@/store/position';
+import { useData } from '@/store/state';
+
+import { CompassArrow } from './compass-arrow';
+
+function Distance({ children }: { children: string | null }): ReactElement {
+  return (
+    <Words kind="figure" testID="distance">
+      {children}
+    </Words>
+  );
+}
+
+export function CompassCard({ spot }: { spot: Spot }): ReactElement {
+  const { distance, direction } = useWayTo(spot);
+  const isWeak = usePosition(({ fix }) => fix !== null && !isAccurate(fix));
+  return (
+    <Card>
+      <Row wrap gap="lg" style={styles.centred}>
+        {distance && <CompassArrow target={spot} />}
+        <Column gap="xs" style={styles.text}>
+          <Words kind="overline" color="quiet">
+            Compass mode
+          </Words>
+          {distance && <Distance>{distance}</Distance>}
+          <Words color="secondary">{direction ? `Head ${direction}` : 'Waiting for your position'}</Words>
+          {isWeak && (
+            <Words kind="caption" color="warning">
+              Weak GPS signal, so this may be off.
+            </Words>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function RouteCard({ route }: { route: RouteCache }): ReactElement | null {
+  const units = useData((data) => data.settings.units);
+  const fix = usePosition((state) => state.fix);
+  const now = useNow(15 * SECOND);
+  const progress = fix && routeProgress(route, fix);
+  if (!progress) return null;
+  const { instruction, remainingM, remainingS } = progress;
+  return (
+    <Card>
+      <Words kind="heading" aria-live="polite">
+        {instruction}
+      </Words>
+      <Distance>{formatDistance(remainingM, units)}</Distance>
+      <Words color="secondary">{`${formatMinutes(Math.ceil(remainingS / 60))} · ETA ${formatTime(now + remainingS * SECOND)}`}</Words>
+    </Card>
+  );
+}
+
+export function ArrivedCard({ spot }: { spot: Spot }): ReactElement {
+  const palette = usePalette();
+  const { distance, direction } = useWayTo(spot);
+  return (
+    <Card tone="success">
+      <Row>
+        <Icon name="checkmark-circle" size={28} color={palette.success} />
+        <Words kind="heading" color="success" aria-live="polite">
+          {"You've arrived"}
+        </Words>
+      </Row>
+      <Row wrap>
+        <Distance>{distance}</Distance>
+        {direction && <Words color="secondary">{direction}</Words>}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { justifyContent: 'center' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+});

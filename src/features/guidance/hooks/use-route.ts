@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { routeProvider } from '@/device/route-provider';
+import type { Spot } from '@/lib/records';
+import { routeProgress, type RouteCache } from '@/lib/route';
+import { usePosition } from '@/store/position';
+
+/** The walking route while there is one and the driver is on it. Null means compass mode. */
+export function useRoute(spot: Spot): RouteCache | null {
+  const [route, setRoute] = useState<RouteCache | null>(null);
+  const hasFix = usePosition(({ fix }) => fix !== null);
+  const request = useEffectEvent(async (): Promise<RouteCache | null> => {
+    const { fix } = usePosition.getState();
+    return fix && routeProvider.getRoute(fix, spot).catch(() => null);
+  });
+
+  useEffect(() => {
+    let isCurrent = true;
+    void request().then((found) => isCurrent && setRoute(found));
+    return () => {
+      isCurrent = false;
+    };
+  }, [hasFix, spot.lat, spot.lng]);
+
+  return usePosition(({ fix }) => (route && fix && routeProgress(route, fix) ? route : null));
+}

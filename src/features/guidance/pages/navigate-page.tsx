@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { LocationNotice } from '@/components/location-notice';
+import { SpotMap } from '@/components/map/spot-map';
+import { spotMarker } from '@/components/map/spot-marker';
+import { MissingPage } from '@/components/missing-page';
+import { Page } from '@/components/page';
+import { Cell, Grid } from '@/components/tiles';
+import { ARRIVAL_M } from '@/constants/limits';
+import { pickUpAndTell } from '@/hooks/parking-feedback';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useMapView } from '@/hooks/use-map-view';
+import { useSpot } from '@/hooks/use-spot';
+import { distanceM } from '@/lib/geo';
+import type { Car, Spot } from '@/lib/records';
+import { routePoints, type RouteCache } from '@/lib/route';
+import type { PageProps } from '@/lib/routes';
+import { usePosition } from '@/store/position';
+
+import { ArrivedCard, CompassCard, RouteCard } from '../components/guidance-cards';
+import { useRoute } from '../hooks/use-route';
+
+interface Parked {
+  spot: Spot;
+  car: Car | undefined;
+}
+
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function WayMap({ spot, car, route }: Parked & { route: RouteCache | null }): ReactElement {
+  const navigation = useAppNavigation();
+  const anchor = usePosition((state) => state.anchor);
+  const line = route ? routePoints(route) : undefined;
+  const camera = useMapView([spot, ...(line ?? (anchor ? [anchor] : []))]);
+  const marker = spotMarker(spot, car, () => navigation.popTo('SpotDetail', { spotId: spot.id }));
+  return <SpotMap live camera={camera} route={line} markers={[marker]} />;
+}
+
+function Guidance({ spot, car }: Parked): ReactElement {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const route = useRoute(spot);
+  const hasArrived = usePosition(({ fix }) => fix !== null && distanceM(fix, spot) <= ARRIVAL_M);
+  const pickUp = hasArrived && spot.status === 'active' && (
+    <Button
+      kind="primary"
+      label="Mark as picked up"
+      onPress={() => pickUpAndTell(spot, () => navigation.popToTop())}
+    />
+  );
+  return (
+    <Page layout="fill" overline={car?.name ?? 'Car'} title="Navigate" footer={pickUp}>
+      {isFocused && <KeepAwake />}
+      <LocationNotice />
+      {hasArrived ? (
+        <ArrivedCard spot={spot} />
+      ) : route ? (
+        <RouteCard route={route} />
+      ) : (
+        <CompassCard spot={spot} />
+      )}
+      {spot.note !== '' && (
+        <Grid>
+          <Cell wide label="Note" value={spot.note} />
+        </Grid>
+      )}
+      <WayMap spot={spot} car={car} route={route} />
+    </Page>
+  );
+}
+
+export function NavigatePage({ route }: PageProps<'Navigate'>): ReactElement {
+  const { spot, car } = useSpot(route.params.spotId);
+  return spot ? <Guidance key={spot.id} spot={spot} car={car} /> : <MissingPage what="spot" />;
+}

@@ -1,0 +1,52 @@
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
+
+import type { MapMarker } from '@/components/map/map-types';
+import { SpotMap } from '@/components/map/spot-map';
+import { spotMarker } from '@/components/map/spot-marker';
+import { useMapView } from '@/hooks/use-map-view';
+import { usePalette } from '@/hooks/use-palette';
+import type { Spot } from '@/lib/records';
+import { useData } from '@/store/state';
+
+import { groupSpots, isCluster, type Cluster } from '../lib/clusters';
+
+const NONE: Spot[] = [];
+
+export function HistoryMap({
+  spots: latest,
+  onOpen,
+}: {
+  spots: Spot[];
+  onOpen: (spot: Spot) => void;
+}): ReactElement {
+  const palette = usePalette();
+  const cars = useData((data) => data.cars);
+  // Deferred, so that the rows never wait for the markers.
+  const spots = useDeferredValue(latest, NONE);
+  const camera = useMapView(spots);
+  const group = useMemo(() => groupSpots(spots), [spots]);
+
+  const clusterMarker = ({ open, ...cluster }: Cluster): MapMarker => ({
+    ...cluster,
+    label: `${cluster.count} spots`,
+    name: `${cluster.count} spots, zoom in`,
+    color: palette.accentFill,
+    onPress: () => {
+      const next = open();
+      return 'spot' in next
+        ? onOpen(next.spot)
+        : camera.moveTo({ lat: cluster.lat, lng: cluster.lng, zoom: next.zoom });
+    },
+  });
+  const pinMarker = (spot: Spot): MapMarker =>
+    spotMarker(
+      spot,
+      cars.find(({ id }) => id === spot.carId),
+      () => onOpen(spot),
+    );
+
+  const markers = group(camera.view, camera.size).map((item) =>
+    isCluster(item) ? clusterMarker(item) : pinMarker(item),
+  );
+  return <SpotMap camera={camera} markers={markers} />;
+}

@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { Dot, StatusBadge } from '@/components/marks';
+import { Column, Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { themedStyles } from '@/hooks/use-palette';
+import { formatDate, formatPlace, formatSpan, formatTime } from '@/lib/format';
+import { findCar } from '@/lib/lookup';
+import { toMs, type Spot } from '@/lib/records';
+import { useData } from '@/store/state';
+
+interface HistoryRowProps {
+  spot: Spot;
+  now: number;
+  onOpen: (spot: Spot) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ spot, now, onOpen }: HistoryRowProps): ReactElement {
+  const styles = useStyles();
+  const car = useData((data) => findCar(data, spot.carId));
+  const savedAt = toMs(spot.savedAt);
+  const stay = formatSpan((spot.pickedUpAt ? toMs(spot.pickedUpAt) : now) - savedAt);
+  return (
+    <Pressable
+      role="button"
+      testID="history-row"
+      onPress={() => onOpen(spot)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <Column gap="xs" style={styles.place}>
+        <Words kind="strong" numberOfLines={2}>
+          {formatPlace(spot)}
+        </Words>
+        <Row>
+          <Dot color={car?.color} size={8} />
+          <Words kind="caption" color="secondary">{`${car?.name ?? 'Car'} · ${stay}`}</Words>
+        </Row>
+      </Column>
+      <Column gap="xs" style={styles.time}>
+        <StatusBadge status={spot.status} />
+        <Words
+          kind="caption"
+          color="quiet"
+          style={styles.date}
+        >{`${formatDate(savedAt)}\n${formatTime(savedAt)}`}</Words>
+      </Column>
+    </Pressable>
+  );
+});
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: SPACE.md,
+      minHeight: 72,
+      marginTop: SPACE.sm,
+      padding: SPACE.md,
+      borderRadius: RADIUS.md,
+      borderWidth: 1,
+      borderColor: palette.border,
+      backgroundColor: palette.card,
+    },
+    pressed: { backgroundColor: palette.inset },
+    place: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+    time: { alignItems: 'flex-end', marginLeft: 'auto' },
+    date: { textAlign: 'right' },
+  }),
+);

@@ -1,0 +1,33 @@
+import { useDeferredValue, useEffect, useMemo } from 'react';
+
+import { attempt } from '@/hooks/use-toast';
+import { mergeSpots } from '@/lib/archive-pages';
+import { toMs, type Spot } from '@/lib/records';
+import { loadAllSpots } from '@/store/spot-actions';
+import { useData, useStore } from '@/store/state';
+
+function newestFirst(spots: Spot[]): Spot[] {
+  return spots
+    .map((spot) => ({ spot, at: toMs(spot.savedAt) }))
+    .reverse()
+    .sort((a, b) => b.at - a.at)
+    .map(({ spot }) => spot);
+}
+
+/** The recent spots at once, joined by the archive after they have been drawn. */
+export function useHistory(carId: string | null): { spots: Spot[]; isComplete: boolean } {
+  const recent = useData((data) => data.spots);
+  const isLoaded = useStore((state) => state.archived !== null);
+  const archived = useDeferredValue(
+    useStore((state) => state.archived),
+    null,
+  );
+  useEffect(() => {
+    if (isLoaded) return;
+    const frame = requestAnimationFrame(() => setTimeout(() => void attempt(loadAllSpots)));
+    return () => cancelAnimationFrame(frame);
+  }, [isLoaded]);
+  const all = useMemo(() => newestFirst(mergeSpots([archived ?? [], recent])), [archived, recent]);
+  const spots = useMemo(() => (carId ? all.filter((spot) => spot.carId === carId) : all), [all, carId]);
+  return { spots, isComplete: archived !== null };
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DamageNotice } from '@/components/damage-notice';
+import { EmptyState } from '@/components/empty-state';
+import { Problem } from '@/components/field';
+import { Page } from '@/components/page';
+import { Pill, PillScroller } from '@/components/pill';
+import { Column } from '@/components/stack';
+import { SPACE } from '@/constants/metrics';
+import { MINUTE } from '@/constants/time';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useNow } from '@/hooks/use-now';
+import { plural } from '@/lib/format';
+import type { Spot } from '@/lib/records';
+import { useData, useStore } from '@/store/state';
+
+import { HistoryMap } from '../components/history-map';
+import { HistoryRow } from '../components/history-row';
+import { useHistory } from '../hooks/use-history';
+
+const MAP_SHARE = 0.36;
+
+export function HistoryPage(): ReactElement {
+  const navigation = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const now = useNow(MINUTE);
+  const cars = useData((data) => data.cars);
+  const hasUnreadable = useStore((state) => state.unreadablePages > 0);
+  const [carId, setCarId] = useState<string | null>(null);
+  const { spots, isComplete } = useHistory(carId);
+  const open = ({ id }: Spot): void => navigation.navigate('SpotDetail', { spotId: id });
+
+  const header = (
+    <Column gap="sm">
+      <PillScroller>
+        <Pill label="All cars" selected={carId === null} onPress={() => setCarId(null)} />
+        {cars.map(({ id, name, color }) => (
+          <Pill key={id} label={name} dot={color} selected={id === carId} onPress={() => setCarId(id)} />
+        ))}
+      </PillScroller>
+      <DamageNotice />
+      {hasUnreadable && (
+        <Problem>Some older spots could not be read from storage. They have been left untouched.</Problem>
+      )}
+      {spots.length > 0 ? (
+        <View style={{ minHeight: height * MAP_SHARE }}>
+          <HistoryMap key={carId} spots={spots} onOpen={open} />
+        </View>
+      ) : (
+        isComplete && (
+          <EmptyState
+            icon="time-outline"
+            title="No parking saved yet."
+            hint="Each spot you save is listed here."
+          />
+        )
+      )}
+    </Column>
+  );
+
+  return (
+    <Page layout="list" overline={isComplete ? plural(spots.length, 'spot') : 'Loading'} title="History">
+      <FlatList
+        testID="history-list"
+        data={spots}
+        initialNumToRender={6}
+        windowSize={7}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <HistoryRow spot={item} now={now} onOpen={open} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/icon';
+import { Press } from '@/components/press';
+import { Words } from '@/components/words';
+import { SPACE, TOUCH } from '@/constants/metrics';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { themedStyles, usePalette } from '@/hooks/use-palette';
+import { canLocate } from '@/lib/fix';
+import { usePosition } from '@/store/position';
+
+import { useTapSave } from '../hooks/use-tap-save';
+import { MenuSheet } from './menu-sheet';
+import { SaveSheet } from './save-sheet';
+
+const CAR_BUTTON_PX = 76;
+const RAISED_PX = 20;
+
+function BarItem({
+  label,
+  icon,
+  onPress,
+}: {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+}): ReactElement {
+  const palette = usePalette();
+  return (
+    <Press aria-label={label} onPress={onPress} style={useStyles().item}>
+      <Icon name={icon} color={palette.secondary} />
+      <Words kind="caption" color="secondary" centered>
+        {label}
+      </Words>
+    </Press>
+  );
+}
+
+export function BottomBar({ carId }: { carId: string }): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const navigation = useAppNavigation();
+  const save = useTapSave(carId);
+  const isBlocked = usePosition(({ access }) => access !== null && !canLocate(access));
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const place = (): void => navigation.navigate('PlaceOnMap', { carId });
+  return (
+    <View style={styles.bar}>
+      <View style={styles.ground} />
+      <BarItem label="Place on map" icon="pin-outline" onPress={place} />
+      <Press
+        aria-label="Save parking spot"
+        disabled={isBlocked}
+        onPress={save.tap}
+        style={[styles.car, isBlocked && styles.blocked]}
+      >
+        <Icon name="car" size={34} color={isBlocked ? palette.quiet : palette.onFill} />
+      </Press>
+      <BarItem label="Menu" icon="menu" onPress={() => setIsMenuOpen(true)} />
+      <SaveSheet save={save} onPlace={place} />
+      {isMenuOpen && <MenuSheet onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    bar: { flexDirection: 'row', alignItems: 'flex-end', paddingBottom: SPACE.sm },
+    ground: {
+      position: 'absolute',
+      inset: 0,
+      top: RAISED_PX,
+      borderTopWidth: 1,
+      borderColor: palette.border,
+      backgroundColor: palette.card,
+    },
+    item: {
+      flex: 1,
+      minHeight: TOUCH,
+      marginTop: RAISED_PX + SPACE.sm,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+    },
+    car: {
+      alignSelf: 'flex-start',
+      width: CAR_BUTTON_PX,
+      height: CAR_BUTTON_PX,
+      borderRadius: CAR_BUTTON_PX / 2,
+      borderWidth: 4,
+      borderColor: palette.page,
+      backgroundColor: palette.accentFill,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    blocked: { backgroundColor: palette.inset },
+  }),
+);

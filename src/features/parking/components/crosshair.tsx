@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import type { Offset } from '@/lib/map-view';
+
+const SIZE = 72;
+
+interface CrosshairProps {
+  offset: Offset;
+  color: string;
+  onMove: (offset: Offset) => void;
+}
+
+export function Crosshair({ offset, color, onMove }: CrosshairProps): ReactElement {
+  const grabbed = useSharedValue(offset);
+  // From absolute positions, because the view moves under the finger.
+  const drag = Gesture.Pan()
+    .withTestId('crosshair-drag')
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(({ absoluteX, absoluteY }) => grabbed.set({ x: offset.x - absoluteX, y: offset.y - absoluteY }))
+    .onUpdate(({ absoluteX, absoluteY }) =>
+      onMove({ x: grabbed.get().x + absoluteX, y: grabbed.get().y + absoluteY }),
+    );
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        accessible
+        role="img"
+        aria-label="Crosshair"
+        testID="crosshair"
+        style={[
+          styles.crosshair,
+          { transform: [{ translateX: offset.x - SIZE / 2 }, { translateY: offset.y - SIZE / 2 }] },
+        ]}
+      >
+        <Svg width={SIZE} height={SIZE} viewBox="0 0 72 72">
+          <Circle cx={36} cy={36} r={22} stroke={color} strokeWidth={3} fill={color} fillOpacity={0.14} />
+          <Path d="M36 4v20M36 48v20M4 36h20M48 36h20" stroke={color} strokeWidth={3} strokeLinecap="round" />
+          <Circle cx={36} cy={36} r={3} fill={color} />
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  crosshair: { position: 'absolute', left: '50%', top: '50%', width: SIZE, height: SIZE },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Sheet } from '@/components/sheet';
+import { Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { usePalette } from '@/hooks/use-palette';
+import { formatDistance } from '@/lib/format';
+import { useData } from '@/store/state';
+
+import type { TapSave } from '../hooks/use-tap-save';
+
+export function SaveSheet({ save, onPlace }: { save: TapSave; onPlace: () => void }): ReactElement | null {
+  const palette = usePalette();
+  const units = useData((data) => data.settings.units);
+  const { step, cancel } = save;
+  if (!step) return null;
+
+  const placeByHand = (): void => {
+    cancel();
+    onPlace();
+  };
+  const sheet = (title: string, text: string, other: ReactElement): ReactElement => (
+    <Sheet
+      title={title}
+      onClose={cancel}
+      footer={
+        <Row wrap>
+          {other}
+          <Button grow kind="primary" label="Place on map" onPress={placeByHand} />
+        </Row>
+      }
+    >
+      <Row gap="md">
+        {step.name === 'waiting' && (
+          <ActivityIndicator aria-label="Waiting for a position" color={palette.accent} />
+        )}
+        <Words color="secondary">{text}</Words>
+      </Row>
+    </Sheet>
+  );
+
+  if (step.name === 'waiting') {
+    return sheet(
+      'Finding your position',
+      'This takes up to 15 s. Stay by the car.',
+      <Button grow label="Cancel" onPress={cancel} />,
+    );
+  }
+  if (step.name === 'no-fix') {
+    const text = 'Nothing was saved. Indoors and underground, GPS often has no signal.';
+    return sheet('No position found', text, <Button grow label="Try again" onPress={save.tap} />);
+  }
+  const { accuracyM } = step.fix;
+  const doubt =
+    accuracyM === null
+      ? 'The accuracy of your position is unknown'
+      : `Your position is accurate only to ${formatDistance(accuracyM, units)}`;
+  return sheet(
+    'Weak GPS signal',
+    `${doubt}, so the pin may be far from the car.`,
+    <Button grow label="Save anyway" onPress={() => save.saveAnyway(step.fix)} />,
+  );
+}

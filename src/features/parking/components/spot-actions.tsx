@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+
+import { Grid, Tile } from '@/components/tiles';
+import { shareMessage } from '@/device/share';
+import { TimerSheet } from '@/features/timer';
+import { pickUpAndTell, TIMER_ENDED } from '@/hooks/parking-feedback';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { confirm } from '@/hooks/use-confirm';
+import { attempt, showToast } from '@/hooks/use-toast';
+import { shareText } from '@/lib/format';
+import { endedTimer } from '@/lib/parking';
+import type { Spot } from '@/lib/records';
+import { deleteSpot } from '@/store/spot-actions';
+
+import { NoteSheet } from './note-sheet';
+
+async function share(spot: Spot): Promise<void> {
+  if ((await shareMessage(shareText(spot))) === 'shared') return;
+  showToast({
+    tone: 'success',
+    title: 'Copied to the clipboard',
+    detail: 'This browser has no share sheet. Paste it into any message.',
+  });
+}
+
+export function SpotActions({ spot }: { spot: Spot }): ReactElement {
+  const navigation = useAppNavigation();
+  const [sheet, setSheet] = useState<'timer' | 'note' | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const isActive = spot.status === 'active';
+  const params = { spotId: spot.id };
+
+  const remove = async (): Promise<void> => {
+    const body = 'Its note, photo and timer go with it. This cannot be undone.';
+    if (!(await confirm({ title: 'Delete this spot?', body, yes: 'Delete', destructive: true }))) return;
+    const { before, after } = await deleteSpot(spot.id);
+    showToast({
+      tone: 'success',
+      title: 'Spot deleted',
+      detail: endedTimer(before, after, spot.carId) ? TIMER_ENDED : undefined,
+    });
+    navigation.goBack();
+  };
+
+  return (
+    <Grid>
+      {isActive && <Tile label="Set timer" icon="alarm-outline" onPress={() => setSheet('timer')} />}
+      <Tile
+        label={spot.photoPath ? 'Replace photo' : 'Add photo'}
+        icon="camera-outline"
+        onPress={() => navigation.navigate('Camera', params)}
+      />
+      <Tile label="Edit note" icon="create-outline" onPress={() => setSheet('note')} />
+      <Tile label="Share" icon="share-social-outline" onPress={() => attempt(() => share(spot))} />
+      <Tile label="Move pin" icon="move" onPress={() => navigation.navigate('PlaceOnMap', params)} />
+      {isActive && (
+        <Tile
+          label="Mark as picked up"
+          icon="checkmark-circle-outline"
+          onPress={() => pickUpAndTell(spot, () => navigation.goBack())}
+        />
+      )}
+      <Tile danger label="Delete" icon="trash-outline" onPress={() => attempt(remove)} />
+      {sheet === 'timer' && <TimerSheet spotId={spot.id} onClose={closeSheet} />}
+      {sheet === 'note' && <NoteSheet spot={spot} onClose={closeSheet} />}
+    </Grid>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Cell, Grid } from '@/components/tiles';
+import { MINUTE } from '@/constants/time';
+import { useNow } from '@/hooks/use-now';
+import { useSensor } from '@/hooks/use-sensor';
+import { useWayTo } from '@/hooks/use-way-to';
+import { formatDistance, formatMoment, SOURCE_LABELS } from '@/lib/format';
+import { toMs, type Spot } from '@/lib/records';
+import { useData } from '@/store/state';
+
+function DistanceCell({ spot }: { spot: Spot }): ReactElement {
+  useSensor('position');
+  const { distance, direction } = useWayTo(spot);
+  return (
+    <Cell label="Distance" value={[distance ?? 'Position unknown', direction].filter(Boolean).join(' ')} />
+  );
+}
+
+export function SpotFacts({ spot }: { spot: Spot }): ReactElement {
+  const units = useData((data) => data.settings.units);
+  const now = useNow(MINUTE);
+  const unmeasured = spot.source === 'manual' ? 'Placed by hand' : 'Not measured';
+  return (
+    <Grid>
+      {spot.note !== '' && <Cell wide label="Note" value={spot.note} />}
+      <DistanceCell spot={spot} />
+      <Cell label="Saved" value={formatMoment(toMs(spot.savedAt), now)} />
+      <Cell label="Source" value={SOURCE_LABELS[spot.source]} />
+      <Cell
+        label="Accuracy"
+        value={spot.accuracyM === null ? unmeasured : `±${formatDistance(spot.accuracyM, units)}`}
+      />
+      {spot.pickedUpAt && <Cell label="Picked up" value={formatMoment(toMs(spot.pickedUpAt), now)} />}
+    </Grid>
+  );
+}

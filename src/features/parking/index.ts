@@ -1,0 +1,3 @@
+export { MainMapPage } from './pages/main-map-page';
+export { PlaceOnMapPage } from './pages/place-on-map-page';
+export { SpotDetailPage } from './pages/spot-detail-page';

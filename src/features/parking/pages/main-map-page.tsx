@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { DamageNotice } from '@/components/damage-notice';
+import { EmptyState } from '@/components/empty-state';
+import { LocationNotice } from '@/components/location-notice';
+import { Frame } from '@/components/page';
+import { SPACE } from '@/constants/metrics';
+import { DetectionNotice } from '@/features/detection';
+import { AlarmProblems } from '@/features/timer';
+import { runningTimers } from '@/lib/alert-plan';
+import { activeSpot, liveTimer, selectedCar } from '@/lib/lookup';
+import { useData } from '@/store/state';
+
+import { BottomBar } from '../components/bottom-bar';
+import { CarChips } from '../components/car-chips';
+import { ParkedCarsMap } from '../components/parked-cars-map';
+import { ParkedStrip } from '../components/parked-strip';
+
+export function MainMapPage(): ReactElement | null {
+  const carId = useData((data) => selectedCar(data)?.id);
+  const spot = useData((data) => activeSpot(data, carId));
+  const onlyOthersAreTimed = useData((data) => !liveTimer(data, spot?.id) && runningTimers(data).length > 0);
+  if (!carId) return null;
+  return (
+    <Frame>
+      <View role="heading" aria-level={1} aria-label="Main map" style={styles.unseenTitle} />
+      <View style={styles.chips}>
+        <CarChips selectedId={carId} />
+      </View>
+      <ScrollView contentContainerStyle={styles.body}>
+        <LocationNotice />
+        <DamageNotice />
+        <DetectionNotice />
+        {onlyOthersAreTimed && <AlarmProblems />}
+        {/* Above the map, so that a small screen never scrolls an alarm problem out of sight. */}
+        {spot && <ParkedStrip key={spot.id} spot={spot} />}
+        <ParkedCarsMap selectedId={carId} />
+        {!spot && (
+          <EmptyState icon="car-outline" title="No active spot" hint="Tap the car button when you park" />
+        )}
+      </ScrollView>
+      <BottomBar carId={carId} />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseenTitle: { height: 1 },
+  chips: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  body: { flexGrow: 1, gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,51 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { RoundButton } from '@/components/round-button';
+import { Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { VIEWFINDER } from '@/constants/colors';
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+
+interface FullBleedProps {
+  title: string;
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+export function FullBleed({ title, controls, children }: FullBleedProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.ground}>
+      <StatusBar style="light" />
+      {children}
+      <SafeAreaView style={styles.overlay}>
+        <Row gap="md" style={styles.head}>
+          <RoundButton overPhoto label="Close" icon="close" onPress={() => navigation.goBack()} />
+          <Words kind="strong" color="onFill" role="heading" aria-level={1} style={styles.title}>
+            {title}
+          </Words>
+        </Row>
+        <Row wrap gap="md" style={styles.controls}>
+          {controls}
+        </Row>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: VIEWFINDER.ground },
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'space-between', pointerEvents: 'box-none' },
+  head: { padding: SPACE.lg },
+  title: {
+    padding: SPACE.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: VIEWFINDER.control,
+    overflow: 'hidden',
+  },
+  controls: { justifyContent: 'center', padding: SPACE.xl },
+});

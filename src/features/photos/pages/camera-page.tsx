@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Page } from '@/components/page';
+import { CAMERA_SETTINGS } from '@/device/camera';
+import { discardShot } from '@/device/photo-files';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSingleRun } from '@/hooks/use-single-run';
+import { attempt } from '@/hooks/use-toast';
+import type { PageProps } from '@/lib/routes';
+import { attachPhoto } from '@/store/spot-actions';
+
+import { FullBleed } from '../components/full-bleed';
+import { PHOTO } from '../components/spot-photo';
+import { Viewfinder } from '../components/viewfinder';
+import { useCameraAccess } from '../hooks/use-camera-access';
+
+export function CameraPage({ route }: PageProps<'Camera'>): ReactElement {
+  const navigation = useAppNavigation();
+  const [granted, askAgain] = useCameraAccess();
+  const [shot, setShot] = useState<string | null>(null);
+  const [run, isSaving] = useSingleRun();
+  useEffect(() => (shot ? () => discardShot(shot) : undefined), [shot]);
+
+  if (granted === null) return <FullBleed title="Camera">{null}</FullBleed>;
+  if (!granted) {
+    const enable = (): Promise<boolean> => attempt(() => CAMERA_SETTINGS.open().then(askAgain));
+    return (
+      <Page
+        overline="Photo"
+        title="Camera"
+        footer={<Button kind="primary" label={CAMERA_SETTINGS.label} onPress={enable} />}
+      >
+        <EmptyState icon="camera-outline" title="Camera access is off" hint={CAMERA_SETTINGS.hint} />
+      </Page>
+    );
+  }
+  if (!shot) return <Viewfinder onShot={setShot} />;
+
+  const keep = async (): Promise<void> => {
+    await attachPhoto(route.params.spotId, shot);
+    if (navigation.isFocused()) navigation.goBack();
+  };
+  const controls = (
+    <>
+      <Button grow label="Retake" disabled={isSaving} onPress={() => setShot(null)} />
+      <Button grow kind="primary" label="Use photo" onPress={() => run(() => attempt(keep))} />
+    </>
+  );
+  return (
+    <FullBleed title="Keep this photo?" controls={controls}>
+      <Image {...PHOTO} source={{ uri: shot }} contentFit="contain" style={StyleSheet.absoluteFill} />
+    </FullBleed>
+  );
+}

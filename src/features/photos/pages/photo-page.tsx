@@ -1,0 +1,19 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSpot } from '@/hooks/use-spot';
+import type { PageProps } from '@/lib/routes';
+
+import { FullBleed } from '../components/full-bleed';
+import { PHOTO } from '../components/spot-photo';
+import { usePhotoUri } from '../hooks/use-photo-uri';
+
+export function PhotoPage({ route }: PageProps<'Photo'>): ReactElement {
+  const uri = usePhotoUri(useSpot(route.params.spotId).spot?.photoPath);
+  return (
+    <FullBleed title="Photo">
+      {uri && <Image {...PHOTO} source={{ uri }} contentFit="contain" style={StyleSheet.absoluteFill} />}
+    </FullBleed>
+  );
+}

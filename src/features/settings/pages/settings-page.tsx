@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { Page } from '@/components/page';
+import { Choices, type Choice } from '@/components/rows';
+import { Section } from '@/components/section';
+import { Words } from '@/components/words';
+import { appVersion } from '@/device/app-info';
+import { AlarmCheck } from '@/features/timer';
+import { attempt } from '@/hooks/use-toast';
+import type { Settings } from '@/lib/records';
+import { updateSettings } from '@/store/settings-actions';
+import { useData } from '@/store/state';
+
+import { RetentionSection } from '../components/retention-section';
+
+interface SettingProps<Name extends keyof Settings> {
+  name: Name;
+  title: string;
+  hint: string;
+  choices: Choice<Settings[Name]>[];
+}
+
+function Setting<Name extends 'mapType' | 'units' | 'theme'>({
+  name,
+  title,
+  hint,
+  choices,
+}: SettingProps<Name>): ReactElement {
+  const chosen = useData((data) => data.settings[name]);
+  return (
+    <Section title={title} hint={hint}>
+      <Choices
+        label={title}
+        choices={choices}
+        chosen={chosen}
+        onChoose={(value) => attempt(() => updateSettings({ [name]: value }))}
+      />
+    </Section>
+  );
+}
+
+export function SettingsPage(): ReactElement {
+  return (
+    <Page overline="Preferences" title="Settings">
+      <RetentionSection />
+      <Setting
+        name="mapType"
+        title="Map type"
+        hint="Used on every map."
+        choices={[
+          { value: 'standard', title: 'Normal' },
+          { value: 'satellite', title: 'Satellite' },
+        ]}
+      />
+      <Setting
+        name="units"
+        title="Units"
+        hint="Used for every distance."
+        choices={[
+          { value: 'metric', title: 'Metric' },
+          { value: 'imperial', title: 'Imperial' },
+        ]}
+      />
+      <Setting
+        name="theme"
+        title="Appearance"
+        hint="Follow the device, or keep one look."
+        choices={[
+          { value: 'system', title: 'System' },
+          { value: 'dark', title: 'Dark' },
+          { value: 'light', title: 'Light' },
+        ]}
+      />
+      <Section title="Alarm check" hint="Whether a parking alarm can ring on time.">
+        <Card>
+          <AlarmCheck />
+        </Card>
+      </Section>
+      <Words kind="caption" color="quiet" centered>{`Parked Car Locator ${appVersion()}`}</Words>
+    </Page>
+  );
+}

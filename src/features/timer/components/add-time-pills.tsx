@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Pill, PillScroller } from '@/components/pill';
+import { ADD_TIME_MIN } from '@/constants/limits';
+import { formatMinutes } from '@/lib/format';
+import { addTime } from '@/store/timer-actions';
+
+import { timeAndTell } from '../hooks/timer-feedback';
+
+export function AddTimePills({ spotId, children }: { spotId: string; children?: ReactNode }): ReactElement {
+  return (
+    <PillScroller>
+      {[ADD_TIME_MIN, 60].map((minutes) => (
+        <Pill
+          key={minutes}
+          label={`+${formatMinutes(minutes)}`}
+          name={`Add ${formatMinutes(minutes)} to the timer`}
+          onPress={() => timeAndTell(spotId, () => addTime(spotId, minutes), 'added')}
+        />
+      ))}
+      {children}
+    </PillScroller>
+  );
+}

@@ -1,0 +1,76 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { RoundButton } from '@/components/round-button';
+import { Column, Row } from '@/components/stack';
+import { Words } from '@/components/words';
+import { attempt } from '@/hooks/use-toast';
+import type { Alert, AlertAnswer } from '@/lib/alert-plan';
+import { ACTION_LABELS, alertMessage, CATEGORY_ACTIONS } from '@/lib/messages';
+import { useAlarms } from '@/store/followers/alarms';
+import { handleMessageEvent } from '@/store/message-events';
+import { answerAlert } from '@/store/timer-actions';
+
+import { timeAndTell } from '../hooks/timer-feedback';
+
+function RingingAlarm({ alert }: { alert: Alert }): ReactElement {
+  const { id, title, body, data } = alertMessage(alert);
+  const actions: readonly (AlertAnswer | 'navigate')[] = CATEGORY_ACTIONS[alert.kind];
+  const tone = alert.kind === 'expired' || alert.kind === 'overdue' ? 'danger' : 'warning';
+
+  useEffect(() => {
+    // In a browser the alert role announces it.
+    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [body, title]);
+
+  const act = (action: AlertAnswer | 'navigate'): Promise<unknown> => {
+    if (action === 'navigate') return handleMessageEvent({ id, action, data });
+    const answer = (): ReturnType<typeof answerAlert> => answerAlert(id, action);
+    return action === 'add-time' && alert.timer
+      ? timeAndTell(alert.timer.spotId, answer, 'added')
+      : attempt(answer);
+  };
+
+  return (
+    <ScrollView style={styles.scroller}>
+      <Card tone={tone} role="alert" testID="alarm">
+        <Row style={styles.head}>
+          <Column grow gap="xs">
+            <Words kind="heading" color={tone}>
+              {title}
+            </Words>
+            <Words kind="caption" color="secondary">
+              {body}
+            </Words>
+          </Column>
+          {!actions.includes('dismiss') && (
+            <RoundButton label="Dismiss" icon="close" onPress={() => act('dismiss')} />
+          )}
+        </Row>
+        <Row wrap>
+          {actions.map((action) => (
+            <Button
+              key={action}
+              grow
+              kind={action === 'navigate' ? 'primary' : 'secondary'}
+              label={ACTION_LABELS[action]}
+              onPress={() => act(action)}
+            />
+          ))}
+        </Row>
+      </Card>
+    </ScrollView>
+  );
+}
+
+export function AlarmCard(): ReactElement | null {
+  const ringing = useAlarms((state) => state.ringing);
+  return ringing && <RingingAlarm key={ringing.id} alert={ringing} />;
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0 },
+  head: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Words } from '@/components/words';
+import { SECOND } from '@/constants/time';
+import { useNow } from '@/hooks/use-now';
+import { usePalette } from '@/hooks/use-palette';
+import type { Timer } from '@/lib/records';
+
+import { countdown } from '../lib/countdown';
+
+const SIZE = 168;
+const STROKE = 14;
+const CENTRE = SIZE / 2;
+const RING = { cx: CENTRE, cy: CENTRE, r: CENTRE - STROKE / 2, strokeWidth: STROKE, fill: 'none' };
+const LENGTH = 2 * Math.PI * RING.r;
+
+export function CountdownRing({ timer }: { timer: Timer }): ReactElement {
+  const palette = usePalette();
+  const { tone, figure, words, share } = countdown(timer, useNow(SECOND));
+  return (
+    <View accessible role="timer" style={styles.ring}>
+      <View aria-hidden style={styles.drawing}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle {...RING} stroke={palette.border} />
+          <Circle
+            {...RING}
+            stroke={palette[tone]}
+            strokeLinecap="round"
+            strokeDasharray={[LENGTH * share, LENGTH]}
+          />
+        </Svg>
+      </View>
+      <Words kind={figure.length > 7 ? 'heading' : 'figure'} maxFontSizeMultiplier={1.1} centered>
+        {figure}
+      </Words>
+      <Words kind="label" color={tone} maxFontSizeMultiplier={1.4} centered>
+        {words}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    padding: STROKE + 4,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  drawing: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { RADIUS, SPACE, TOUCH, TYPE } from '@/constants/metrics';
+import { usePalette } from '@/hooks/use-palette';
+import { twoDigits } from '@/lib/format';
+
+import type { TimeFieldProps } from './time-field';
+
+export function TimeField({ value, onPick }: TimeFieldProps): ReactElement {
+  const palette = usePalette();
+  const date = value === null ? null : new Date(value);
+  return (
+    <input
+      type="time"
+      aria-label="End time"
+      defaultValue={date ? `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}` : ''}
+      onChange={({ target }) => {
+        const [hour, minute] = target.value.split(':').map(Number);
+        if (hour !== undefined && minute !== undefined) onPick(hour, minute);
+      }}
+      style={{
+        font: `${TYPE.body.fontSize}px system-ui`,
+        minHeight: TOUCH,
+        padding: `0 ${SPACE.md}px`,
+        borderRadius: RADIUS.md,
+        border: `1px solid ${palette.borderStrong}`,
+        background: palette.raised,
+        color: palette.text,
+        colorScheme: palette.dark ? 'dark' : 'light',
+      }}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { Column } from '@/components/stack';
+import { Words } from '@/components/words';
+import { MINUTE, SECOND } from '@/constants/time';
+import { useNow } from '@/hooks/use-now';
+import { isAccurate, isFresh } from '@/lib/fix';
+import { formatMoment } from '@/lib/format';
+import { toMs, type Spot, type Timer } from '@/lib/records';
+import { leaveBy, walkSeconds } from '@/lib/walk';
+import { usePosition } from '@/store/position';
+
+import { AlarmProblems } from './alarm-check';
+import { CountdownRing } from './countdown-ring';
+
+const CURRENT_FIX_MS = 2 * MINUTE;
+
+function Times({ spot, timer }: { spot: Spot; timer: Timer }): ReactElement {
+  const now = useNow(15 * SECOND);
+  const expiry = toMs(timer.expiresAt);
+  const leave = usePosition(({ fix }) => {
+    const walkS = fix && isAccurate(fix) && isFresh(fix, now, CURRENT_FIX_MS) && walkSeconds(fix, spot);
+    if (!walkS || timer.state === 'fired') return null;
+    return leaveBy(timer, walkS) > now ? `Leave by ${formatMoment(leaveBy(timer, walkS), now)}` : 'Leave now';
+  });
+  return (
+    <Column gap="xs">
+      <Words
+        kind="strong"
+        centered
+      >{`${timer.state === 'fired' ? 'Ended' : 'Ends'} at ${formatMoment(expiry, now)}`}</Words>
+      {leave && (
+        <Words color="accent" centered>
+          {leave}
+        </Words>
+      )}
+    </Column>
+  );
+}
+
+export function TimerCard({ spot, timer }: { spot: Spot; timer: Timer }): ReactElement {
+  return (
+    <Card>
+      <CountdownRing key={timer.id} timer={timer} />
+      <Times spot={spot} timer={timer} />
+      <AlarmProblems />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Tone } from '@/constants/colors';
+import { MINUTE } from '@/constants/time';
+import { formatSpan, formatStopwatch } from '@/lib/format';
+import { clamp } from '@/lib/map-view';
+import { toMs, type Timer } from '@/lib/records';
+
+const SHORTEST_WARNING_MIN = 2;
+
+export interface Countdown {
+  tone: Tone;
+  figure: string;
+  words: string;
+  /** The share of the paid time that is left. */
+  share: number;
+}
+
+export function countdown(timer: Timer, now: number): Countdown {
+  const expiry = toMs(timer.expiresAt);
+  const leftMs = expiry - now;
+  if (leftMs <= 0) {
+    return {
+      tone: 'danger',
+      figure: leftMs > -MINUTE ? 'Time up' : `${formatSpan(-leftMs)} over`,
+      words: 'Expired',
+      share: 1,
+    };
+  }
+  const isSoon = leftMs <= Math.max(timer.leadMin, SHORTEST_WARNING_MIN) * MINUTE;
+  return {
+    tone: isSoon ? 'warning' : 'success',
+    figure: formatStopwatch(leftMs),
+    words: isSoon ? 'Ending soon' : 'Time left',
+    share: timer.startedAt ? clamp(leftMs / (expiry - toMs(timer.startedAt)), 0, 1) : 1,
+  };
+}

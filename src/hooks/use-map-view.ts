@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import type { LatLng } from '@/lib/geo';
+import { fitView, type MapView, type Size } from '@/lib/map-view';
+
+const UNMEASURED: Size = { width: 360, height: 360 };
+
+export interface MapCamera {
+  view: MapView;
+  size: Size;
+  isMoved: boolean;
+  /** Null goes back to showing every point. */
+  moveTo: (view: MapView | null) => void;
+  resize: (size: Size) => void;
+}
+
+/** A camera that frames the points until the driver moves it. */
+export function useMapView(points: LatLng[]): MapCamera {
+  const [size, setSize] = useState(UNMEASURED);
+  const [moved, moveTo] = useState<MapView | null>(null);
+  const fitted = fitView(points, size);
+  const resize = ({ width, height }: Size): void => {
+    // A hidden screen measures zero.
+    if (width > 0 && height > 0)
+      setSize((old) => (old.width === width && old.height === height ? old : { width, height }));
+  };
+  return { view: moved ?? fitted, size, isMoved: moved !== null, moveTo, resize };
+}
