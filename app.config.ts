@@ -1,0 +1,89 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const ID = 'app.parkedcarlocator';
+const PAGE = { light: '#E4E8F0', dark: '#010102' };
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
+const motion = 'Counts your steps after a drive, to tell parking from waiting at a traffic light.';
+
+const config: ExpoConfig = {
+  name: 'Parked Car Locator',
+  slug: 'parked-car-locator',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: '#5e6ad2',
+    },
+    permissions: ['android.permission.POST_NOTIFICATIONS', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    // Added by the template or by libraries, for things that this app never does.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.BLUETOOTH_ADMIN',
+      'android.permission.BLUETOOTH_SCAN',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  experiments: { reactCompiler: true },
+  extra: { hasMapsKey: mapsKey !== undefined },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: PAGE.light,
+        dark: { backgroundColor: PAGE.dark },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Saves where you park and shows the way back to your car.',
+        locationAlwaysAndWhenInUsePermission:
+          'Notices when a drive ends, to save your parking spot with the app closed.',
+        locationAlwaysPermission: false,
+        motionUsagePermission: motion,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+      },
+    ],
+    ['expo-sensors', { motionPermission: motion }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Takes a photo of the floor, sector or bay where you parked.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    // Notifee's Android core is in this folder, not in a public repository.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    './plugins/with-parking-signals.ts',
+    ['./plugins/with-storage-size.ts', 100],
+    './plugins/with-photos-not-backed-up.ts',
+  ],
+};
+
+export default config;
