@@ -41,7 +41,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', 'scripts/**', 'tests/**'],
+    files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'],
     languageOptions: { globals: { ...require('globals').node, ...require('globals').jest } },
   },
 ]);

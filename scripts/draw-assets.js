@@ -32,11 +32,16 @@ async function draw() {
   const browser = await chromium.launch(launchOptions());
   const page = await browser.newPage();
   for (const [name, [size, shapes]] of Object.entries(PICTURES)) {
-    await page.setViewportSize({ width: size, height: size });
     await page.setContent(
       `<body style="margin:0"><svg style="display:block" viewBox="0 0 100 100">${shapes}</svg>`,
     );
-    await page.screenshot({ path: `assets/${name}`, omitBackground: true });
+    // Map markers are shown at their own size, so they come in each density.
+    const densities = name.includes('@3x') ? [1, 2, 3] : [3];
+    for (const density of densities) {
+      await page.setViewportSize({ width: (size * density) / 3, height: (size * density) / 3 });
+      const file = name.replace('@3x', density === 1 ? '' : `@${density}x`);
+      await page.screenshot({ path: `assets/${file}`, omitBackground: true });
+    }
   }
   await browser.close();
 }

@@ -48,7 +48,11 @@ export function Pill({
         },
         disabled && styles.disabled,
       ]}
-      textStyle={[styles.label, { color: selected ? palette.accent : palette.secondary }]}
+      textStyle={[
+        styles.label,
+        !!dot && styles.afterDot,
+        { color: selected ? palette.accent : palette.secondary },
+      ]}
     >
       {label}
     </Chip>
@@ -72,7 +76,16 @@ export function PillScroller({ children }: { children: ReactNode }): ReactElemen
 const styles = StyleSheet.create({
   pill: { borderRadius: RADIUS.pill, borderWidth: 1 },
   disabled: { opacity: 0.4 },
-  label: { ...TYPE.label, marginVertical: 14, letterSpacing: 0, minWidth: SPACE.xl, textAlign: 'center' },
+  label: {
+    ...TYPE.label,
+    marginVertical: 14,
+    marginLeft: 10,
+    marginRight: 10,
+    letterSpacing: 0,
+    minWidth: SPACE.xl,
+    textAlign: 'center',
+  },
+  afterDot: { marginLeft: SPACE.xs },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: SPACE.sm },
 });

@@ -20,7 +20,7 @@ export const MAX_ZOOM = 21;
 const MIN_ZOOM = 0;
 const STREET_ZOOM = 17;
 const MAX_LAT = 89.999;
-const FIT_MARGIN_PX = 56;
+const FIT_MARGIN_PX = 76;
 const WORLD: MapView = { lat: 20, lng: 0, zoom: 1 };
 
 export const clamp = (value: number, low: number, high: number): number =>
