@@ -1,0 +1,18 @@
+const { expect, test } = require('./driver');
+const { north, spot } = require('./records');
+
+test('Undo of a replacing save brings back the spot with its note and timer', async ({ driver }) => {
+  await driver.open({ spots: [spot({ note: 'Level 3' })] });
+  await driver.tap('2 h');
+  await expect(driver.testId('timer-clock')).toBeVisible();
+  await driver.parkAt(north(500));
+  await expect(driver.text(/replaces the last spot of Blue hatch\. Its timer has ended/)).toBeVisible();
+  await driver.tap('Undo');
+  await expect(driver.testId('timer-clock')).toBeVisible();
+  await driver.openSpot();
+  await expect(driver.text('52.52000, 13.40500')).toBeVisible();
+  await expect(driver.text('Level 3')).toBeVisible();
+  await driver.tap('Back');
+  await driver.openMenu('History');
+  await expect(driver.testId('history-row')).toHaveCount(1);
+});
