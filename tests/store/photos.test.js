@@ -1,0 +1,75 @@
+const { history, newPhone, spot } = require('./phone');
+
+const PHOTO = 'photos/one.jpg';
+const pictured = spot('one', 200, { photoPath: PHOTO });
+
+function withPhoto(values) {
+  const phone = newPhone(values);
+  phone.files.add(PHOTO);
+  return phone;
+}
+
+describe.each(['spots', 'archive/0'])('a photo of a spot in %s', (name) => {
+  test.each([
+    ['the spot', (app) => app.deleteSpot('one')],
+    ['its car', (app) => app.deleteCar('a')],
+    ['old history', (app) => app.setRetention(90)],
+  ])('goes after its record when %s is deleted', async (_, remove) => {
+    const phone = withPhoto({ [name]: [pictured] });
+    const stillNamed = [];
+    phone.onPhotoDeleted = (path) => stillNamed.push([...phone.values.values()].join().includes(path));
+    await remove(await phone.open());
+    expect(stillNamed).toEqual([false]);
+    expect(phone.files.size).toBe(0);
+  });
+
+  test('stays when the record cannot be deleted', async () => {
+    const phone = withPhoto({ [name]: [pictured] });
+    const app = await phone.open();
+    phone.failNext('fail');
+    await expect(app.deleteSpot('one')).rejects.toThrow();
+    await app.sweepPhotos();
+    expect([...phone.files]).toEqual([PHOTO]);
+  });
+
+  test('stays while its record is unreadable', async () => {
+    const phone = withPhoto({ [name]: [pictured] });
+    phone.unreadable.add(name);
+    await phone.launch().sweepPhotos();
+    expect([...phone.files]).toEqual([PHOTO]);
+  });
+
+  test('stays when its record is damaged, also after a restart', async () => {
+    const phone = withPhoto({ [name]: [{ ...pictured, lat: 'north' }] });
+    await phone.launch().sweepPhotos();
+    await phone.launch().sweepPhotos();
+    expect([...phone.files]).toEqual([PHOTO]);
+  });
+
+  test('goes with its spot even when some other record is damaged', async () => {
+    const phone = withPhoto({ [name]: [pictured], 'damaged/spots/1': '[{' });
+    await (await phone.open()).deleteSpot('one');
+    expect(phone.files.size).toBe(0);
+  });
+});
+
+test('a photo follows its spot into the archive, while a stray file is swept', async () => {
+  const phone = withPhoto({ spots: [pictured, ...history(120)] });
+  phone.files.add('photos/stray.jpg');
+  const app = await phone.open();
+  await app.syncArchive();
+  await app.sweepPhotos();
+  expect(phone.json('archive/0')).toContainEqual(pictured);
+  expect([...phone.files]).toEqual([PHOTO]);
+});
+
+test('undoing a save removes its photo', async () => {
+  const phone = newPhone();
+  const app = await phone.open();
+  const { id } = await app.park('a');
+  await app.attachPhoto(id, 'file:///cache/shot.jpg');
+  expect(phone.files.size).toBe(1);
+  await app.undoSave(id);
+  await app.settle();
+  expect(phone.files.size).toBe(0);
+});
