@@ -1,0 +1,165 @@
+const { HOUR, MINUTE } = require('./clock');
+const { Phone, EVENT, EVENT_NAME } = require('./phone');
+
+const PENDING_LIMIT = 50;
+const TABLE_LAG_MS = 800;
+const FIRST_EXACT_TYPE = 2;
+const ALARM_CLOCK_TYPE = 4;
+
+const fromHtml = (html = '') =>
+  html
+    .replace(/<[^>]*>/g, '')
+    .replaceAll('&lt;', '<')
+    .replaceAll('&gt;', '>')
+    .replaceAll('&amp;', '&');
+
+/** Android beneath notifee 9.1.8, after its NotifeeAlarmManager and NotificationManager. */
+class AndroidPhone extends Phone {
+  os = 'android';
+  /** Notifee's own record of triggers. The system's alarms carry only an id. */
+  table = new Map();
+  channels = new Map();
+  exactAccess = true;
+  blocked = false;
+  stopped = false;
+
+  notifee = {
+    ANDROID_API_LEVEL: 35,
+    createTriggerNotification: async (notification, trigger) => {
+      const isFull = this.alarms.size >= PENDING_LIMIT && !this.alarms.has(notification.id);
+      if (isFull || this.refusesTriggers) throw new Error('The alarm was refused.');
+      const row = { notification, trigger };
+      this.writeLate(() => this.table.set(notification.id, row));
+      this.schedule(row);
+    },
+    cancelAllNotificationsWithIds: async (ids) => {
+      for (const id of ids) {
+        this.shade.delete(id);
+        this.clearAlarm(id);
+        this.writeLate(() => this.table.delete(id));
+      }
+    },
+    displayNotification: async (notification) => {
+      const shown = { ...this.render(notification), notification };
+      if (shown.visible) this.shade.set(notification.id, shown);
+      this.delivered(notification);
+    },
+    getTriggerNotificationIds: async () => [...this.table.keys()],
+    getDisplayedNotifications: () => this.displayed(),
+    createChannels: async (channels) => channels.forEach((channel) => this.addChannel(channel)),
+    getChannel: async (id) => this.channel(id),
+    getNotificationSettings: async () => ({
+      authorizationStatus: Number(this.allowed),
+      android: { alarm: Number(this.exactAccess) },
+    }),
+    requestPermission: () => this.notifee.getNotificationSettings(),
+    getInitialNotification: async () => this.initialTap,
+  };
+
+  parkingSignals = {
+    createAlarmChannel: async (id) => this.addChannel({ id, importance: 4, sound: 'alarm', isAlarm: true }),
+    readAlarmLimits: async () => ({ restricted: false, volumeOff: false }),
+    watch: async () => {},
+    readEvents: async () => [],
+  };
+
+  addChannel(channel) {
+    if (!this.channels.has(channel.id)) this.channels.set(channel.id, channel);
+  }
+
+  channel(id) {
+    const channel = this.channels.get(id);
+    if (!channel) return null;
+    const blocked = !!channel.isAlarm && this.blocked;
+    const soundURI = channel.isAlarm && this.muted ? undefined : channel.sound;
+    return { id, blocked, soundURI, importance: blocked ? 0 : channel.importance };
+  }
+
+  writeLate(write) {
+    this.clock.at(this.clock.now + Math.floor(this.random() * TABLE_LAG_MS), write);
+  }
+
+  schedule({ notification: { id }, trigger }) {
+    const isJob = !trigger.alarmManager;
+    const isExact = trigger.alarmManager?.type >= FIRST_EXACT_TYPE;
+    if (isExact && !this.exactAccess) return;
+    const slack = isJob || isExact ? 0 : Math.floor(this.random() * (HOUR - MINUTE));
+    const fire = () => {
+      const row = this.table.get(id);
+      if (row && this.post(row.notification, trigger.timestamp)) this.table.delete(id);
+    };
+    this.setAlarm(id, trigger.timestamp + slack, { isExact }, () => {
+      const waitsForDoze = this.dozing && !slack && trigger.alarmManager?.type !== ALARM_CLOCK_TYPE;
+      if (waitsForDoze) this.setAlarm(id, this.clock.now + Math.floor(this.random() * HOUR), {}, fire);
+      else fire();
+    });
+  }
+
+  reschedule({ jobs = false, alarms = false }) {
+    for (const row of this.table.values()) if (row.trigger.alarmManager ? alarms : jobs) this.schedule(row);
+  }
+
+  render({ title, body, android }) {
+    const channel = this.channel(android.channelId);
+    const visible = this.allowed && !!channel && !channel.blocked;
+    return { title: fromHtml(title), body: fromHtml(body), visible, audible: visible && !!channel.soundURI };
+  }
+
+  buttons({ android }) {
+    return android.actions.map(({ title, pressAction: { id, launchActivity } }) => ({
+      id,
+      title,
+      opensApp: !!launchActivity,
+    }));
+  }
+
+  delivered(notification) {
+    this.emit(EVENT.delivered, { notification });
+  }
+
+  emitInBackground({ tasks }, event) {
+    void tasks.get(EVENT_NAME)()(event);
+  }
+
+  open() {
+    if (this.stopped) this.reschedule({ jobs: true });
+    this.stopped = false;
+    super.open();
+  }
+
+  setExactAccess(granted) {
+    if (granted === this.exactAccess) return;
+    this.exactAccess = granted;
+    if (granted) return this.reschedule({ alarms: !this.stopped });
+    this.kill();
+    for (const [id, { isExact }] of this.alarms) if (isExact) this.clearAlarm(id);
+  }
+
+  wipe() {
+    this.kill();
+    this.shade.clear();
+    for (const id of this.alarms.keys()) this.clearAlarm(id);
+  }
+
+  forceStop() {
+    this.wipe();
+    this.stopped = true;
+  }
+
+  update() {
+    this.wipe();
+    this.reschedule({ jobs: !this.stopped });
+  }
+
+  powerOff() {
+    super.powerOff();
+    this.wipe();
+  }
+
+  powerOn({ bootBroadcast = true } = {}) {
+    this.isOn = true;
+    if (!this.stopped) this.reschedule({ jobs: true, alarms: bootBroadcast });
+  }
+}
+
+module.exports = { AndroidPhone };

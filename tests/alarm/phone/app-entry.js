@@ -1,0 +1,10 @@
+export { registerBackgroundHandlers } from '../../../src/app/background';
+export { startUp } from '../../../src/app/start-up';
+export { nextClockTime } from '../../../src/lib/timers';
+export { addCar } from '../../../src/store/car-actions';
+export { useAlarms } from '../../../src/store/followers/alarms';
+export { useDestination } from '../../../src/store/message-events';
+export { usePosition } from '../../../src/store/position';
+export { deleteCar, deleteSpot, pickUpSpot, saveSpot, undoPickUp } from '../../../src/store/spot-actions';
+export { currentData } from '../../../src/store/state';
+export { addTime, cancelTimer, setTimer, testAlarm } from '../../../src/store/timer-actions';

@@ -1,0 +1,128 @@
+const { AppProcess } = require('./app-process');
+
+const EVENT = { dismissed: 0, press: 1, actionPress: 2, delivered: 3 };
+const EVENT_NAME = 'app.notifee.notification-event';
+
+/** What both systems share: a process, storage, the notification shade and the driver's fingers. */
+class Phone {
+  storage = new Map();
+  shade = new Map();
+  /** The system's own alarms, by notification id. */
+  alarms = new Map();
+  /** Every triggered notification that was shown. */
+  posts = [];
+  onPost = () => {};
+  onDrop = () => {};
+  process = null;
+  initialTap = null;
+  idCount = 0;
+  zoneHours = 0;
+  isOn = true;
+  allowed = true;
+  muted = false;
+  dozing = false;
+  dropsNextPost = false;
+  refusesTriggers = false;
+
+  constructor({ clock, bundle, random }) {
+    Object.assign(this, { clock, bundle, random });
+  }
+
+  get app() {
+    return this.process.app;
+  }
+
+  get isForeground() {
+    return this.process?.foreground ?? false;
+  }
+
+  launch() {
+    if (this.bundle) this.process ??= new AppProcess(this);
+    return this.process;
+  }
+
+  open() {
+    this.dozing = false;
+    if (!this.isForeground) this.launch()?.setForeground(true);
+  }
+
+  leave() {
+    if (this.isForeground) this.process.setForeground(false);
+  }
+
+  kill() {
+    this.process?.timers.clear();
+    this.process = null;
+  }
+
+  setAlarm(id, time, details, fire) {
+    this.clearAlarm(id);
+    const job = this.clock.at(time, () => {
+      this.alarms.delete(id);
+      fire();
+    });
+    this.alarms.set(id, { ...details, job, fire });
+  }
+
+  clearAlarm(id) {
+    this.clock.cancel(this.alarms.get(id)?.job);
+    this.alarms.delete(id);
+  }
+
+  /** Returns false where the system lost the post. */
+  post(notification, dueAt) {
+    const post = { ...this.render(notification), notification, dueAt, at: this.clock.now };
+    if (this.dropsNextPost) {
+      this.dropsNextPost = false;
+      this.onDrop(post);
+      return false;
+    }
+    if (post.visible) {
+      this.shade.set(notification.id, post);
+      this.posts.push(post);
+      this.onPost(post);
+    }
+    this.delivered(notification);
+    return true;
+  }
+
+  async displayed() {
+    return [...this.shade].map(([id, { notification }]) => ({ id, notification }));
+  }
+
+  emit(type, detail) {
+    const running = this.launch();
+    if (!running) return;
+    if (running.foreground) return void running.bridge.emit(EVENT_NAME, { type, detail });
+    running.wake();
+    this.emitInBackground(running, { type, detail });
+  }
+
+  /** Presses the button with this label, or the body when there is none. */
+  press({ notification }, label) {
+    const button = label && this.buttons(notification).find(({ title }) => title === label);
+    if (label && !button) throw new Error(`The notification has no "${label}" button.`);
+    const detail = { notification, pressAction: { id: button?.id ?? 'default' } };
+    const opensApp = !button || button.opensApp;
+    if (opensApp && !this.process) this.initialTap = detail;
+    this.shade.delete(notification.id);
+    this.emit(button ? EVENT.actionPress : EVENT.press, detail);
+    if (opensApp) this.open();
+  }
+
+  swipe({ notification }) {
+    this.shade.delete(notification.id);
+    this.emit(EVENT.dismissed, { notification });
+  }
+
+  changeZone(hours) {
+    this.zoneHours = hours;
+  }
+
+  powerOff() {
+    this.kill();
+    this.isOn = false;
+  }
+}
+
+module.exports = { Phone, EVENT, EVENT_NAME };
