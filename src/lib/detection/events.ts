@@ -16,7 +16,12 @@ export interface DetectionEvent {
 
 export type DetectionPermission = 'location' | 'notifications' | 'bluetooth' | 'activity';
 
-const sourceOf = (event: DetectionEvent): string => event.address?.toUpperCase() ?? 'motion';
+const sourceOf = (event: Pick<DetectionEvent, 'address'>): string => event.address?.toUpperCase() ?? 'motion';
+
+export function lastLinkEventAt(data: Data, address: string | null): number {
+  const last = data.detection.lastEventAt[sourceOf({ address })];
+  return last === undefined ? -Infinity : toMs(last);
+}
 
 /** Whether this event, or a later one from the same source, has been handled already. */
 export function isRepeat(data: Data, event: DetectionEvent, now: number): boolean {

@@ -2,12 +2,11 @@ import { SECOND } from '@/constants/time';
 
 import { isAccurate } from '../fix';
 import { toMs, type Fix } from '../records';
-import { ROLLING_MPS, speedOf, USABLE_ACCURACY_M } from './speed';
+import { ROLLING_MPS, speedOf, USABLE_ACCURACY_M, WALKING_MPS } from './speed';
 
 export const LINK_FIX_WAIT_MS = 30 * SECOND;
 const RECENT_FIX_MS = 30 * SECOND;
 const SHARP_ACCURACY_M = 20;
-const WALKING_MPS = 1.4;
 
 export type LinkFix = Fix | 'driving' | 'none';
 
@@ -21,8 +20,9 @@ function sinceStopping(fixes: Fix[]): Fix[] | null {
 /** Whether waiting longer could only find where the driver has walked to. */
 export function isConclusive(fixes: Fix[]): boolean {
   const stopped = sinceStopping(fixes) ?? [];
+  // Android reports 0 for a fix with no speed, so a 0 needs a second fix to confirm it.
   return stopped.some(
-    (fix) => isAccurate(fix, SHARP_ACCURACY_M) && (fix.speedMps !== null || stopped.length > 1),
+    (fix) => isAccurate(fix, SHARP_ACCURACY_M) && (Boolean(fix.speedMps) || stopped.length > 1),
   );
 }
 

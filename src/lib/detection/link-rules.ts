@@ -1,10 +1,11 @@
 import { SAME_PLACE_M } from '@/constants/limits';
-import { MINUTE } from '@/constants/time';
+import { MINUTE, SECOND } from '@/constants/time';
 
 import { distanceM } from '../geo';
 import { activeSpot, hasTimeLeft, lastSpot, liveTimer, suspendedTimer } from '../lookup';
 import { movePin, park, pickUp, restoreSpot, undoParking } from '../parking';
 import { toMs, type Car, type Data, type Moment, type Place, type Spot } from '../records';
+import { lastLinkEventAt } from './events';
 import type { LinkFix } from './link-fix';
 import {
   missedNotice,
@@ -14,6 +15,7 @@ import {
   timerEndedNotice,
   type Outcome,
 } from './notices';
+import { WALKING_MPS } from './speed';
 
 const FLICKER_MS = 2 * MINUTE;
 const SAME_TRIP_MS = 15 * MINUTE;
@@ -41,15 +43,24 @@ function isAlreadySaved(spot: Spot, fix: Place | null, at: number): boolean {
   return byDriver && (fix ? !isElsewhere(spot, fix) : ageMs < SAME_TRIP_MS);
 }
 
+/** A car kit that stays on drops its link only once the driver has walked some way. */
+function isWithinWalk(spot: Spot, fix: Place, at: number): boolean {
+  const ageMs = Math.abs(at - toMs(spot.savedAt));
+  const reachM = SAME_PLACE_M + (fix.accuracyM ?? 0) + (ageMs / SECOND) * WALKING_MPS;
+  return ageMs < SAME_TRIP_MS && distanceM(spot, fix) <= reachM;
+}
+
 /** Takes back a spot that motion gave another car for the same trip. */
 function overruleMotion(outcome: Outcome, car: Car, fix: Place, at: number, moment: Moment): Outcome {
+  // A spot from before the link came up belongs to an earlier trip.
+  const connectedAt = lastLinkEventAt(outcome.data, car.btDeviceAddress);
   const guess = outcome.data.spots.find(
     (spot) =>
       spot.source === 'auto_motion' &&
       spot.status === 'active' &&
       spot.carId !== car.id &&
-      Math.abs(at - toMs(spot.savedAt)) < SAME_TRIP_MS &&
-      !isElsewhere(spot, fix) &&
+      toMs(spot.savedAt) > connectedAt &&
+      isWithinWalk(spot, fix, at) &&
       !(spot.note || spot.photoPath || liveTimer(outcome.data, spot.id)),
   );
   if (!guess) return outcome;

@@ -3,6 +3,7 @@ import { SECOND } from '@/constants/time';
 import { distanceM } from '../geo';
 import { toMs, type Fix } from '../records';
 
+export const WALKING_MPS = 1.4;
 /** Faster than a brisk walk, and slower than a car looking for a bay. */
 export const ROLLING_MPS = 2.5;
 export const DRIVING_MPS = 7;

@@ -1,0 +1,1 @@
+module.exports = { ...require('../node-project')('detection'), globals: { __DEV__: false } };
