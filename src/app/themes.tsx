@@ -1,9 +1,12 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Not MD3DarkTheme: Paper's Babel plugin cannot map it, and would bundle the whole library.
+import { DefaultTheme as base } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/icon';
 import type { Palette } from '@/constants/colors';
+
+type MD3Theme = typeof base;
 
 export const PAPER_SETTINGS = {
   icon: ({ name, color, size }: { name: string; color?: string; size: number }): ReactElement => (
@@ -12,7 +15,6 @@ export const PAPER_SETTINGS = {
 };
 
 export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.dark ? MD3DarkTheme : MD3LightTheme;
   const { card } = palette;
   // The system font, at whatever line height the text size needs.
   const fonts = Object.fromEntries(
@@ -23,6 +25,7 @@ export function paperTheme(palette: Palette): MD3Theme {
   ) as unknown as MD3Theme['fonts'];
   return {
     ...base,
+    dark: palette.dark,
     fonts,
     colors: {
       ...base.colors,
