@@ -1,0 +1,37 @@
+const { launch, screen, setAppState, tap, wait, within } = require('./support/app');
+const { phone } = require('./support/phone');
+const { seed, spot } = require('./support/saved-data');
+
+const strip = () => within(screen.getByTestId('parked-strip'));
+
+beforeEach(() => seed({ spots: [spot()] }));
+
+test('the alarm card shows at the warning, and adding time puts it away', async () => {
+  await launch();
+  await tap('30 min');
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 20 * 60_000 - 2_000);
+  await setAppState('active');
+  expect(screen.queryByTestId('alarm')).toBeNull();
+  await wait(3_000);
+  expect(screen.getByTestId('alarm')).toHaveTextContent(/Parking ends at 12.30.*Blue hatch/);
+  await tap('Add 15 min');
+  expect(screen.queryByTestId('alarm')).toBeNull();
+  expect(screen.getByTestId('timer-clock')).toHaveTextContent(/^24:5\d/);
+});
+
+test('an alarm problem shows on the strip with its remedy, until it is mended', async () => {
+  phone.hasExactAlarms = false;
+  await launch();
+  await tap('30 min');
+  expect(strip().getByText('Exact alarms are not allowed')).toBeOnTheScreen();
+  await tap('Allow exact alarms');
+  expect(phone.opened).toEqual(['exact alarms']);
+  await setAppState('background');
+  phone.hasExactAlarms = true;
+  await setAppState('active');
+  expect(strip().queryByTestId('alarm-problem')).toBeNull();
+  const { AlarmType } = require('@notifee/react-native');
+  const types = [...phone.triggers.values()].map(({ alarmManager }) => alarmManager.type);
+  expect(new Set(types)).toEqual(new Set([AlarmType.SET_ALARM_CLOCK]));
+});
