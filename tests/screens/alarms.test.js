@@ -1,10 +1,26 @@
-const { launch, screen, setAppState, tap, wait, within } = require('./support/app');
+const { button, launch, screen, setAppState, tap, type, wait, within } = require('./support/app');
 const { phone } = require('./support/phone');
 const { seed, spot } = require('./support/saved-data');
 
 const strip = () => within(screen.getByTestId('parked-strip'));
 
 beforeEach(() => seed({ spots: [spot()] }));
+
+test('check 8: 6 min with a 5 min lead rings after one minute, and 4 min is refused', async () => {
+  await launch();
+  await tap('Set timer');
+  await type('Hours', '0');
+  await type('Minutes', '4');
+  expect(button('Start timer')).toBeDisabled();
+  await type('Minutes', '6');
+  await tap('5 min before');
+  const startedAt = Date.now();
+  await tap('Start timer');
+  const first = Math.min(...[...phone.triggers.values()].map(({ timestamp }) => timestamp));
+  expect((first - startedAt) / 60_000).toBeCloseTo(1, 1);
+  await wait(61_000);
+  expect(screen.getByTestId('alarm')).toHaveTextContent(/Parking ends at 12.06/);
+});
 
 test('the alarm card shows at the warning, and adding time puts it away', async () => {
   await launch();
