@@ -242,10 +242,14 @@ describe('on simulated android only', () => {
     expect(heard()).toEqual([20, 30, 35, 45]);
   });
 
-  test('a blocked channel is reported', async () => {
-    const { phone, setTimer } = await parked('android', { blocked: true });
+  test.each([
+    ['a blocked channel', 'blocked', 'channel-blocked'],
+    ['restricted background use', 'restricted', 'restricted'],
+    ['an alarm volume of zero', 'volumeOff', 'volume-off'],
+  ])('%s is reported', async (_, setting, problem) => {
+    const { phone, setTimer } = await parked('android', { [setting]: true });
     await setTimer();
-    expect(alarmCheck(phone)).toEqual(['channel-blocked']);
+    expect(alarmCheck(phone)).toEqual([problem]);
   });
 
   test.each(['forceStop', 'update'])('opening the app after %s brings the alarms back', async (fault) => {

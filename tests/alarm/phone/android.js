@@ -21,6 +21,8 @@ class AndroidPhone extends Phone {
   channels = new Map();
   exactAccess = true;
   blocked = false;
+  restricted = false;
+  volumeOff = false;
   stopped = false;
 
   notifee = {
@@ -58,7 +60,7 @@ class AndroidPhone extends Phone {
 
   parkingSignals = {
     createAlarmChannel: async (id) => this.addChannel({ id, importance: 4, sound: 'alarm', isAlarm: true }),
-    readAlarmLimits: async () => ({ restricted: false, volumeOff: false }),
+    readAlarmLimits: async () => ({ restricted: this.restricted, volumeOff: this.volumeOff }),
     watch: async () => {},
     readEvents: async () => [],
   };
