@@ -1,11 +1,11 @@
-import { listNames, readValue, removeValue, writeValue } from '@/device/storage';
+import { listNames, readValue, removeValue } from '@/device/storage';
 import { fitting, mergeSpots, overflow } from '@/lib/archive-pages';
 import { decodeList } from '@/lib/decode';
 import { removeSpots } from '@/lib/parking';
 import { spotSchema, type Spot } from '@/lib/records';
 
 import type { Commit } from './change';
-import { salvage } from './damage';
+import { replaceValue, salvage } from './damage';
 import { currentData, useStore } from './state';
 
 // Everything here must run inside transact().
@@ -31,9 +31,8 @@ async function readPage(number: number): Promise<Spot[] | null> {
 const publish = (): void => useStore.setState({ archived: mergeSpots([...pages.values()]) });
 
 async function writePage(number: number, spots: Spot[]): Promise<void> {
-  await (spots.length > 0
-    ? writeValue(FOLDER + number, JSON.stringify(spots))
-    : removeValue(FOLDER + number));
+  await replaceValue(FOLDER + number, JSON.stringify(spots));
+  if (spots.length === 0) await removeValue(FOLDER + number);
   if (useStore.getState().archived) pages.set(number, spots);
 }
 

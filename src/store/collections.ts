@@ -10,7 +10,7 @@ import {
 } from '@/lib/records';
 import { Refusal } from '@/lib/refusal';
 
-import { countDamagedCopies, salvage } from './damage';
+import { countDamagedCopies, replaceValue, salvage } from './damage';
 
 const FORMAT = 1;
 const NAMES = ['format', 'cars', 'spots', 'timers', 'settings', 'detection'];
@@ -60,7 +60,7 @@ export async function writeCollections(stored: Collections, next: Data): Promise
     if (value === stored.data[name]) return;
     if (!stored.hasFormat) await writeValue('format', String(FORMAT));
     stored.hasFormat = true;
-    await writeValue(name, JSON.stringify(value));
+    await replaceValue(name, JSON.stringify(value));
     stored.data = { ...stored.data, [name]: value };
   }
 
@@ -70,10 +70,12 @@ export async function writeCollections(stored: Collections, next: Data): Promise
   if (spotsChange && added.length > 0) await write('timers', [...timers, ...added]);
   await write('spots', next.spots);
   await write('cars', next.cars);
-  await write('timers', next.timers).catch((error: unknown) => {
-    // After a change to spots this write only records what the next load would work out anyway.
-    if (!spotsChange) throw error;
-  });
-  await write('settings', next.settings);
-  await write('detection', next.detection);
+  // These follow from a change that has already happened. One that fails goes with the next change.
+  let hasHappened = spotsChange;
+  for (const name of ['timers', 'settings', 'detection'] as const) {
+    await write(name, next[name]).catch((error: unknown) => {
+      if (!hasHappened) throw error;
+    });
+    hasHappened ||= added.length > 0;
+  }
 }

@@ -5,8 +5,20 @@ import { useStore } from './state';
 
 const FOLDER = 'damaged/';
 
+/** Damaged values that have no copy yet, because storage would not take one. */
+const uncopied = new Map<string, string>();
+
 export async function countDamagedCopies(): Promise<void> {
-  useStore.setState({ damagedCopies: (await listNames(FOLDER)).length });
+  const copies = (await listNames(FOLDER)).length;
+  useStore.setState({ damagedCopies: copies + uncopied.size });
+}
+
+/** Writes a value, refusing to replace a damaged one until its copy is safe. */
+export async function replaceValue(name: string, text: string): Promise<void> {
+  const damaged = uncopied.get(name);
+  if (damaged !== undefined) await writeValue(`${FOLDER}${name}/${Date.now()}`, damaged);
+  uncopied.delete(name);
+  await writeValue(name, text);
 }
 
 /** The usable part of a stored value. A damaged value is copied aside whole before it is replaced. */
@@ -17,9 +29,10 @@ export async function salvage<T>(
 ): Promise<T> {
   const { value, damaged } = decode(text);
   if (damaged && text !== null) {
-    await writeValue(`${FOLDER}${name}/${Date.now()}`, text);
+    uncopied.set(name, text);
+    // With storage full the app must still open, so that the driver can make room.
+    await replaceValue(name, JSON.stringify(value)).catch(() => undefined);
     await countDamagedCopies();
-    await writeValue(name, JSON.stringify(value));
   }
   return value;
 }

@@ -20,11 +20,17 @@ test.each([
   expect(app.useStore.getState().damagedCopies).toBe(1);
 });
 
-test('a damaged value stays in place when its copy cannot be written', async () => {
+test('a damaged value stays in place until its copy is written, and the app still opens', async () => {
   const phone = newPhone({ spots: '[{"id":' });
   phone.failNext('fail');
-  await expect(phone.open()).rejects.toThrow('could not write');
+  const app = await phone.open();
+  expect(app.useStore.getState().damagedCopies).toBe(1);
+  phone.failNext('fail');
+  await expect(app.park('a')).rejects.toThrow('could not write');
   expect(phone.values.get('spots')).toBe('[{"id":');
+
+  await app.park('a');
+  expect(copies(phone)).toEqual(['[{"id":']);
 });
 
 test('one bad setting does not reset the others', async () => {
