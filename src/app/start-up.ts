@@ -1,5 +1,10 @@
 import { SECOND } from '@/constants/time';
-import { onForegroundChange, onNetworkReturn, onStorageWrittenElsewhere } from '@/device/lifecycle';
+import {
+  onForegroundChange,
+  onNetworkReturn,
+  onShadeClosed,
+  onStorageWrittenElsewhere,
+} from '@/device/lifecycle';
 import { openingTap } from '@/device/notifications';
 import { sleep } from '@/lib/async';
 import { loadData, reloadData } from '@/store/change';
@@ -31,6 +36,7 @@ function resume(): void {
 function listen(): void {
   isListening = true;
   onForegroundChange((foreground) => (foreground ? resume() : syncSensors()));
+  onShadeClosed(() => void Promise.allSettled([refreshAccess()]));
   onNetworkReturn(() => void retryAddresses());
   onStorageWrittenElsewhere(() => void Promise.allSettled([reloadData()]));
 }

@@ -38,6 +38,8 @@ export function Button({
     <PaperButton
       mode={MODES[kind]}
       icon={icon}
+      // Paper keeps a label on one line, so larger text would be cut off.
+      maxFontSizeMultiplier={1.6}
       disabled={disabled}
       accessibilityLabel={label}
       onPress={() => onPress()}

@@ -9,6 +9,11 @@ export function onForegroundChange(listener: (foreground: boolean) => void): voi
   });
 }
 
+/** Android's quick settings can switch location without the app ever leaving the foreground. */
+export function onShadeClosed(listener: () => void): void {
+  if (Platform.OS === 'android') AppState.addEventListener('focus', listener);
+}
+
 export function onNetworkReturn(listener: () => void): void {
   addNetworkStateListener(({ isConnected }) => {
     if (isConnected) listener();

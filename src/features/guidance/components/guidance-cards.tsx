@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -9,14 +9,25 @@ import { SECOND } from '@/constants/time';
 import { useNow } from '@/hooks/use-now';
 import { usePalette } from '@/hooks/use-palette';
 import { useWayTo } from '@/hooks/use-way-to';
-import { isAccurate } from '@/lib/fix';
+import { isAccurate, isFresh } from '@/lib/fix';
 import { formatDistance, formatMinutes, formatTime } from '@/lib/format';
-import type { Spot } from '@/lib/records';
+import { toMs, type Spot } from '@/lib/records';
 import { routeProgress, type RouteCache } from '@/lib/route';
 import { usePosition } from '@/store/position';
 import { useData } from '@/store/state';
 
 import { CompassArrow } from './compass-arrow';
+
+const STALE_FIX_MS = 30 * SECOND;
+const TEXT_PX = 104;
+
+/** A watch goes quiet underground, and the distance then stands still. */
+function StaleWarning(): ReactElement | null {
+  const now = useNow(5 * SECOND);
+  const lastAt = usePosition(({ fix }) => (fix && !isFresh(fix, now, STALE_FIX_MS) ? toMs(fix.at) : null));
+  if (lastAt === null) return null;
+  return <Words kind="caption" color="warning">{`No new position since ${formatTime(lastAt)}.`}</Words>;
+}
 
 function Distance({ children }: { children: string | null }): ReactElement {
   return (
@@ -28,17 +39,19 @@ function Distance({ children }: { children: string | null }): ReactElement {
 
 export function CompassCard({ spot }: { spot: Spot }): ReactElement {
   const { distance, direction } = useWayTo(spot);
+  const { fontScale } = useWindowDimensions();
   const isWeak = usePosition(({ fix }) => fix !== null && !isAccurate(fix));
   return (
     <Card>
       <Row wrap gap="lg" style={styles.centred}>
         {distance && <CompassArrow target={spot} />}
-        <Column gap="xs" style={styles.text}>
+        <Column gap="xs" style={[styles.text, { flexBasis: TEXT_PX * fontScale }]}>
           <Words kind="overline" color="quiet">
             Compass mode
           </Words>
           {distance && <Distance>{distance}</Distance>}
           <Words color="secondary">{direction ? `Head ${direction}` : 'Waiting for your position'}</Words>
+          <StaleWarning />
           {isWeak && (
             <Words kind="caption" color="warning">
               Weak GPS signal, so this may be off.
@@ -89,5 +102,5 @@ export function ArrivedCard({ spot }: { spot: Spot }): ReactElement {
 
 const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

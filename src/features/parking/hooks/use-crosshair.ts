@@ -13,6 +13,8 @@ export interface CrosshairState {
   camera: MapCamera;
   offset: Offset;
   point: LatLng;
+  /** False while it rests in the middle of the world map, where nobody chose to put it. */
+  isPlaced: boolean;
   moveTo: (offset: Offset) => void;
   nudge: (by: Offset) => void;
 }
@@ -43,6 +45,7 @@ export function useCrosshair(pin: LatLng | undefined): CrosshairState {
     camera: { ...framing, moveTo: moveView },
     offset,
     point: fromOffset(view, offset),
+    isPlaced: start !== undefined || framing.isMoved,
     moveTo,
     nudge: (by) => moveView(panned(view, by)),
   };

@@ -36,7 +36,7 @@ export function PlaceOnMapPage({ route: { params } }: PageProps<'PlaceOnMap'>): 
   const navigation = useAppNavigation();
   const { spot } = useSpot('spotId' in params ? params.spotId : undefined);
   const car = useData((data) => findCar(data, 'carId' in params ? params.carId : spot?.carId));
-  const { camera, offset, point, moveTo, nudge } = useCrosshair(spot);
+  const { camera, offset, point, isPlaced, moveTo, nudge } = useCrosshair(spot);
   const [run] = useSingleRun();
   if (!car) return <MissingPage what={'carId' in params ? 'car' : 'spot'} />;
 
@@ -52,7 +52,7 @@ export function PlaceOnMapPage({ route: { params } }: PageProps<'PlaceOnMap'>): 
       layout="fill"
       overline={car.name}
       title={spot ? 'Move pin' : 'Place on map'}
-      footer={<Button kind="primary" label="Confirm" onPress={() => run(save)} />}
+      footer={<Button kind="primary" label="Confirm" disabled={!isPlaced} onPress={() => run(save)} />}
     >
       <SpotMap live camera={camera} controls={<MapTypeToggle />}>
         <Crosshair offset={offset} color={car.color} onMove={moveTo} />
